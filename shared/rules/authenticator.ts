@@ -1,0 +1,20 @@
+import { Secret, TOTP } from "otpauth";
+
+export function newAuthenticator(issuer: string, label: string): { secret: string; otpauthUrl: string } {
+  const secret = new Secret({ size: 20 });
+  return { secret: secret.base32, otpauthUrl: new TOTP({ issuer, label, secret }).toString() };
+}
+
+/** The 30-second step of a right code. One step of drift is allowed, and no step works twice. */
+export function authenticatorStep(
+  secret: string,
+  code: string,
+  lastStep: number,
+  now: Date,
+): number | undefined {
+  const totp = new TOTP({ secret });
+  const timestamp = now.getTime();
+  const drift = /^\d+$/.test(code) ? totp.validate({ token: code, timestamp, window: 1 }) : null;
+  const step = drift === null ? 0 : totp.counter({ timestamp }) + drift;
+  return step > lastStep ? step : undefined;
+}
