@@ -1,0 +1,94 @@
+import { sql } from "drizzle-orm";
+import {
+  bigint,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  smallint,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+import type { Submission } from "@shared/rules/entry-states";
+import type { EntryValues } from "@shared/schemas/hours";
+import type { PayrollRun } from "@shared/schemas/office";
+import { ENTRY_ACTIONS, ENTRY_STATUSES } from "@shared/vocabulary";
+import { agencyId, userId } from "./accounts";
+import { clockTime, moment, primaryId, twoDecimals } from "./columns";
+import { assignmentId, reviewColumns } from "./orders";
+
+// Triggers refuse an overlap and any change to an approved entry: see drizzle/0001_entry_guards.sql.
+export const timeEntries = pgTable(
+  "time_entries",
+  {
+    id: uuid().primaryKey(),
+    workerId: userId(),
+    assignmentId: assignmentId(),
+    workDate: date().notNull(),
+    startTime: clockTime().notNull(),
+    endTime: clockTime().notNull(),
+    breakMinutes: smallint().notNull(),
+    note: text(),
+    hours: twoDecimals(5).notNull(),
+    clockChangeMinutes: smallint().notNull(),
+    status: text({ enum: [...ENTRY_STATUSES, "deleted"] }).notNull(),
+    companyId: uuid(),
+    submission: jsonb().$type<Submission>(),
+    ...reviewColumns(),
+  },
+  (t) => [
+    index("time_entries_by_worker").on(t.workerId, t.workDate, t.startTime),
+    index("time_entries_pending")
+      .on(t.companyId, t.workerId, t.workDate)
+      .where(sql`${t.status} = 'pending'`),
+    index("time_entries_decided")
+      .on(t.companyId, t.status, t.reviewedAt, t.id)
+      .where(sql`${t.reviewedAt} is not null`),
+  ],
+);
+
+/** Written only in the statement or transaction that changes the entry, and removed with it. */
+export const entryEvents = pgTable(
+  "entry_events",
+  {
+    id: bigint({ mode: "number" }).notNull().generatedAlwaysAsIdentity(),
+    entryId: uuid().notNull(),
+    at: moment().notNull(),
+    action: text({ enum: ENTRY_ACTIONS }).notNull(),
+    actorId: uuid().notNull(),
+    /** The company that may see the event. The worker's own edits have none. */
+    companyId: uuid(),
+    values: jsonb().$type<EntryValues>(),
+    reason: text(),
+  },
+  (t) => [uniqueIndex("entry_events_by_entry").on(t.entryId, t.id)],
+);
+
+export const payrollRuns = pgTable(
+  "payroll_runs",
+  {
+    id: primaryId(),
+    agencyId: agencyId(),
+    through: date().notNull(),
+    createdAt: moment().notNull(),
+    report: jsonb().$type<Omit<PayrollRun, "id" | "through" | "createdAt">>().notNull(),
+  },
+  (t) => [index("payroll_runs_by_agency").on(t.agencyId, t.createdAt, t.id)],
+);
+
+/** The key pays an entry once. Names are copied, so that a run downloads the same after a rename. */
+export const payrollLines = pgTable(
+  "payroll_lines",
+  {
+    entryId: uuid().primaryKey(),
+    runId: uuid().notNull(),
+    position: integer().notNull(),
+    employeeNumber: text(),
+    worker: text().notNull(),
+    customer: text().notNull(),
+    orderTitle: text().notNull(),
+  },
+  (t) => [uniqueIndex("payroll_lines_by_run").on(t.runId, t.position)],
+);

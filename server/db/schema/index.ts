@@ -1,0 +1,4 @@
+export * from "./accounts";
+export * from "./hours";
+export * from "./orders";
+export * from "./records";

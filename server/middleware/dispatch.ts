@@ -1,0 +1,24 @@
+import type { RequestHandler } from "express";
+import { parsed } from "@shared/schemas/fields";
+import type { Context } from "../context";
+import type { Route } from "../routes/route";
+import { guardFor } from "./access";
+import { readBody } from "./bodies";
+
+/** Checks the caller, then the input, and only then runs the route. */
+export function dispatch(ctx: Context, route: Route): RequestHandler {
+  const guard = guardFor(route.access);
+  return async (request, response) => {
+    response.setHeader("Cache-Control", "no-store");
+    const caller = await guard(ctx, request);
+    const params = route.params && parsed(route.params, request.params);
+    const query = route.query && parsed(route.query, request.query);
+    if (route.body || route.takes) await readBody(route.takes ?? "json", request, response);
+    const body = route.body && parsed(route.body, request.body);
+
+    const result = await route.handle({ ctx, caller, params, query, body, request, response });
+    if (response.headersSent) return;
+    if (route.reply) response.status(route.creates ? 201 : 200).json(result);
+    else response.status(204).end();
+  };
+}
