@@ -116,7 +116,7 @@ export const changingPlan = <Result>(
     return change(tx);
   });
 
-const placementOf = async (db: Database, office: Office, id: string) =>
+export const placementOf = async (db: Database, office: Office, id: string) =>
   found(
     (
       await selectPlacements(db).where(and(eq(assignments.agencyId, office.agencyId), eq(assignments.id, id)))
