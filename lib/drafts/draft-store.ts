@@ -1,0 +1,195 @@
+import { createStore } from "zustand/vanilla";
+import { isRefusal, Refusal } from "@shared/errors";
+import { isEditable } from "@shared/rules/entry-states";
+import { sameValues } from "@shared/rules/hours";
+import { entryRecord, type EntryValues, type TimeEntry } from "@shared/schemas/hours";
+import type { Api } from "../api/api";
+import { oneAtATime } from "../turns";
+import { draftStorage, type KeyValueStorage, type LocalDraft, type Loss } from "./draft-storage";
+
+export type DraftState = { isLoaded: boolean; drafts: LocalDraft[]; losses: Loss[]; damagedKeys: string[] };
+
+/** An entry as a form holds it: `seen` is the version that the form was opened on. */
+export type Edit = { id: string; values: EntryValues; seen: string | null };
+
+export type DraftNews = { kind: "server_won" | "refused"; id: string; workDate: string };
+
+export type DraftSetting = {
+  storage: KeyValueStorage;
+  scope: string;
+  api: Pick<Api, "saveEntry" | "deleteEntry" | "submitEntry">;
+  /** What the server now holds under an id, told before the local copy goes. */
+  onServerEntry(id: string, entry: TimeEntry | undefined): void;
+  onNews(news: DraftNews): void;
+};
+
+export type DraftStore = ReturnType<typeof createDraftStore>;
+
+/** A verdict on the entry itself. An ended session or a throttle says nothing about it. */
+const isVerdict = (error: unknown): error is Refusal =>
+  isRefusal(error) && [400, 404, 409, 422].includes(error.status);
+
+const serverWon = (refusal: Refusal) => refusal.code === "stale" || refusal.code === "wrong_state";
+
+/** Holds a worker's edits on the phone until the server has them. */
+export function createDraftStore({ storage, scope, api, onServerEntry, onNews }: DraftSetting) {
+  const disk = draftStorage(storage, scope);
+  const state = createStore<DraftState>(() => ({ isLoaded: false, drafts: [], losses: [], damagedKeys: [] }));
+  const [onDisk, onLine] = [oneAtATime(), oneAtATime()];
+  // The version that each of our own saves led to, so that an open form never conflicts with them.
+  const successors = new Map<string, string>();
+
+  function latestOwnVersion(id: string, seen: string | null): string | null {
+    const successor = successors.get(`${id} ${seen}`);
+    return successor ? latestOwnVersion(id, successor) : seen;
+  }
+
+  /** The screen shows a change only once it is stored. */
+  const change = (id: string, update: (draft: LocalDraft | undefined) => LocalDraft | undefined) =>
+    onDisk(async () => {
+      const { drafts } = state.getState();
+      const next = update(drafts.find((draft) => draft.id === id));
+      await (next ? disk.write(next) : disk.erase({ kind: "draft", id }));
+      const others = drafts.filter((draft) => draft.id !== id);
+      state.setState({ drafts: (next ? [...others, next] : others).sort((a, b) => a.sequence - b.sequence) });
+      return next;
+    });
+
+  const record = ({ id, values, seen }: Edit, isDeleted: boolean) =>
+    change(id, (draft) => {
+      const sequence = (state.getState().drafts.at(-1)?.sequence ?? 0) + 1;
+      const base = draft ?? {
+        version: 1,
+        kind: "draft",
+        id,
+        seen: latestOwnVersion(id, seen),
+        unacknowledged: null,
+      };
+      const isUnknownToServer = base.seen === null && !base.unacknowledged;
+      return isDeleted && isUnknownToServer
+        ? undefined
+        : { ...base, sequence, values, isDeleted, problem: null };
+    });
+
+  /** The loss is stored before the draft goes, and in the same turn, so that no edit slips between. */
+  const concede = (id: string, refusal: Refusal) =>
+    onDisk(async () => {
+      const { drafts, losses } = state.getState();
+      const draft = drafts.find((candidate) => candidate.id === id);
+      if (!draft) return;
+      const current = entryRecord.safeParse(refusal.details.current).data;
+      const agrees = draft.isDeleted ? !current : current && sameValues(current, draft.values);
+      const lost: Loss[] =
+        agrees || draft.isDeleted
+          ? []
+          : [{ version: 1, kind: "loss", id: `${id} ${fingerprint(draft)}`, values: draft.values }];
+      for (const loss of lost) await disk.write(loss);
+      onServerEntry(id, current);
+      await disk.erase(draft);
+      const earlier = losses.filter((loss) => loss.id !== lost[0]?.id);
+      state.setState({ drafts: drafts.filter((other) => other !== draft), losses: [...earlier, ...lost] });
+      if (!agrees) onNews({ kind: "server_won", id, workDate: draft.values.workDate });
+    });
+
+  async function pushDeletion({ id, seen }: LocalDraft): Promise<void> {
+    try {
+      if (seen) await api.deleteEntry({ id, updatedAt: seen });
+    } catch (error) {
+      if (!isVerdict(error)) throw error;
+      if (serverWon(error)) return concede(id, error);
+    }
+    onServerEntry(id, undefined);
+    await change(id, (draft) => (draft?.isDeleted ? undefined : draft));
+  }
+
+  /** Sends until the server has the draft's newest values, or has said why it will not. */
+  async function push(id: string): Promise<TimeEntry | Refusal | undefined> {
+    const draft = await change(
+      id,
+      (held) =>
+        held && { ...held, unacknowledged: held.unacknowledged ?? (held.isDeleted ? null : held.values) },
+    );
+    if (!draft) return undefined;
+    const sent = draft.unacknowledged;
+    if (!sent) return pushDeletion(draft).then(() => undefined);
+    const isNewest = (held: LocalDraft) => !held.isDeleted && sameValues(held.values, sent);
+
+    const outcome = await api.saveEntry(id, { ...sent, updatedAt: draft.seen }).catch((error: unknown) => {
+      if (isVerdict(error)) return error;
+      throw error;
+    });
+
+    if (!isRefusal(outcome)) {
+      if (outcome.updatedAt !== draft.seen) successors.set(`${id} ${draft.seen}`, outcome.updatedAt);
+      onServerEntry(id, outcome);
+      const left = await change(id, (held) =>
+        !held || isNewest(held) ? undefined : { ...held, seen: outcome.updatedAt, unacknowledged: null },
+      );
+      return left ? push(id) : outcome;
+    }
+    if (serverWon(outcome)) return concede(id, outcome).then(() => outcome);
+    const left = await change(
+      id,
+      (held) => held && { ...held, unacknowledged: null, problem: isNewest(held) ? outcome.code : null },
+    );
+    return left?.problem ? outcome : push(id);
+  }
+
+  return {
+    state,
+    latestOwnVersion,
+
+    load: () =>
+      onDisk(async () => {
+        const { records, damagedKeys } = await disk.readAll();
+        const drafts = records
+          .filter((stored) => stored.kind === "draft")
+          .sort((a, b) => a.sequence - b.sequence);
+        state.setState({
+          isLoaded: true,
+          drafts,
+          losses: records.filter((stored) => stored.kind === "loss"),
+          damagedKeys,
+        });
+      }),
+
+    save: (edit: Edit) => record(edit, false).then(() => undefined),
+    remove: (edit: Edit) => record(edit, true).then(() => undefined),
+
+    /** Stops at the first call without an answer. Refused drafts are tried again, as their cause may be gone. */
+    sync: () =>
+      onLine(async () => {
+        for (const { id, problem, values } of state.getState().drafts) {
+          const outcome = await push(id);
+          if (isRefusal(outcome) && !serverWon(outcome) && !problem)
+            onNews({ kind: "refused", id, workDate: values.workDate });
+        }
+      }),
+
+    /** Saves, syncs and submits. If it fails on the way, the values are still there as a draft. */
+    submit: (edit: Edit) =>
+      onLine(async (): Promise<TimeEntry> => {
+        await record(edit, false);
+        const stored = await push(edit.id);
+        if (!stored || isRefusal(stored)) throw stored ?? new Refusal("stale");
+        const entry = isEditable(stored.status) ? await api.submitEntry(stored) : stored;
+        onServerEntry(entry.id, entry);
+        return entry;
+      }),
+
+    dismissLoss: (loss: Loss) =>
+      onDisk(async () => {
+        await disk.erase(loss);
+        state.setState(({ losses }) => ({ losses: losses.filter(({ id }) => id !== loss.id) }));
+      }),
+
+    dismissDamage: () =>
+      onDisk(async () => {
+        for (const key of state.getState().damagedKeys) await disk.setAside(key);
+        state.setState({ damagedKeys: [] });
+      }),
+  };
+}
+
+/** The same for a draft that is conceded twice because of a crash, and different for other values. */
+const fingerprint = ({ values }: LocalDraft) => Object.values(values).join(" ");
