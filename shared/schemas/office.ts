@@ -120,7 +120,15 @@ export const officeEntryRecord = entryRecord.extend({
 });
 
 export const DATE_ORDERS = ["dmy", "mdy"] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
 export const shiftImportOptions = z.object({ dateOrder: z.enum(DATE_ORDERS).optional() });
+
+export const importedWorker = userInput
+  .pick({ username: true, fullName: true, email: true, phone: true })
+  .extend({ employeeNumber });
+
+export const importProgress = z.object({ done: z.int(), total: z.int() });
+export type ImportProgress = z.output<typeof importProgress>;
 
 export const workerImportReply = z.object({
   created: z.array(
@@ -129,6 +137,8 @@ export const workerImportReply = z.object({
   known: z.int(),
   ignoredColumns: z.array(z.string()),
 });
+export type WorkerImport = z.output<typeof workerImportReply>;
+
 export const shiftImportReply = z.object({
   created: z.int(),
   changed: z.int(),
@@ -136,6 +146,7 @@ export const shiftImportReply = z.object({
   unchanged: z.int(),
   ignoredColumns: z.array(z.string()),
 });
+export type ShiftImport = z.output<typeof shiftImportReply>;
 
 export const payrollRunInput = z.object({ through: date });
 export const payrollRunRecord = payrollRunInput.extend({

@@ -19,7 +19,7 @@ import { zoneOf } from "../zones";
 export type ShiftRow = typeof shifts.$inferSelect;
 export type PlanChanges = Partial<Record<"created" | "changed" | "cancelled", ShiftRow[]>>;
 
-export const placementColumns = {
+const placementColumns = {
   ...termsColumns,
   id: assignments.id,
   orderId: assignments.orderId,
@@ -27,7 +27,7 @@ export const placementColumns = {
   site: orders.site,
 };
 
-const selectPlacements = (db: Database) =>
+export const selectPlacements = (db: Database) =>
   db.select(placementColumns).from(assignments).innerJoin(orders, eq(orders.id, assignments.orderId));
 
 export type Placement = Awaited<ReturnType<typeof selectPlacements>>[number];

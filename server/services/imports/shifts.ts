@@ -1,0 +1,179 @@
+import { and, eq, isNotNull, sql } from "drizzle-orm";
+import { chunks } from "@shared/collections";
+import { isRefusal, orRefusal, type RowProblem } from "@shared/errors";
+import { LIMITS } from "@shared/limits";
+import { covers } from "@shared/rules/assignments";
+import { wallSpan } from "@shared/rules/wall-clock";
+import { instantAt } from "@shared/rules/zone";
+import type { DateOrder, ShiftImport } from "@shared/schemas/office";
+import type { Context } from "../../context";
+import { amongIds, jsonParameter } from "../../db/conditions";
+import type { Database } from "../../db/connection";
+import { assignments, orders, shifts } from "../../db/schema";
+import type { Office } from "../callers";
+import {
+  changingPlan,
+  isSameShift,
+  planShift,
+  selectPlacements,
+  storePlan,
+  type Placement,
+  type PlanChanges,
+  type ShiftRow,
+} from "../office/shift-plan";
+import { zoneOf } from "../zones";
+import { readClockTime, readDate, settleDateOrder } from "./dates";
+import { EMPLOYEE_NUMBER_COLUMN, employeeNumbersOf } from "./employee-numbers";
+import type { Columns } from "./header";
+import { forEachInTurns, importFailure, type ImportJob } from "./job";
+import { readTable, type Row, type Table } from "./table";
+
+type Field = "employeeNumber" | "order" | "date" | "start" | "end" | "site";
+
+const COLUMNS: Columns<Field> = {
+  employeeNumber: EMPLOYEE_NUMBER_COLUMN,
+  order: { headings: ["Ordre", "Ordrenummer", "Ordrenr", "Reference", "Order reference", "Order number"] },
+  date: { headings: ["Dato", "Work date"] },
+  start: { headings: ["Starttid", "Fra", "Start time", "From"] },
+  end: { headings: ["Slut", "Sluttid", "Til", "End time", "To"] },
+  site: { headings: ["Sted", "Arbejdssted", "Location"], optional: true },
+};
+
+function addTo<Item>(groups: Map<string, Item[]>, key: string, item: Item): void {
+  if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+}
+
+/** Looks up all that the rows refer to, and gives the function that turns one into a shift. */
+async function shiftReader(tx: Database, office: Office, rows: Row<Field>[], dateOrder: DateOrder) {
+  const numbers = await employeeNumbersOf(tx, office);
+  const references = await tx
+    .select({ id: orders.id, reference: orders.reference })
+    .from(orders)
+    .where(and(eq(orders.agencyId, office.agencyId), isNotNull(orders.reference)));
+  const orderIds = new Map(references.map(({ id, reference }) => [reference?.toLowerCase(), id]));
+  const workerIds = new Set(rows.flatMap(({ cells }) => numbers.workerId(cells.employeeNumber) ?? []));
+  const placements = new Map<string, Placement[]>();
+  // A worker can be put on an order again, and then a date belongs to the assignment that ended first.
+  const inOrderOfEnding = await selectPlacements(tx)
+    .where(amongIds(assignments.workerId, [...workerIds]))
+    .orderBy(assignments.endedOn);
+  for (const placement of inOrderOfEnding)
+    addTo(placements, placement.workerId + placement.orderId, placement);
+  const zone = zoneOf(office.timeZone);
+
+  return ({ line, cells }: Row<Field>, problems: RowProblem[]): ShiftRow | undefined => {
+    const refuse = (field: Field, message: string) =>
+      void problems.push({ line, field, message: cells[field] ? message : "The cell is empty" });
+    const timeIn = (field: Field) =>
+      readClockTime(cells[field]) ?? refuse(field, `"${cells[field]}" is not a time such as 07:30`);
+
+    const { employeeNumber, order, date, site } = cells;
+    const objection = numbers.objection(employeeNumber);
+    const workerId =
+      (objection ? undefined : numbers.workerId(employeeNumber)) ??
+      refuse("employeeNumber", objection ?? `No worker has the number ${employeeNumber}`);
+    const orderId =
+      orderIds.get(order.toLowerCase()) ?? refuse("order", `No order has the reference ${order}`);
+    const workDate =
+      readDate(date, dateOrder) ?? refuse("date", `"${date}" is not a date such as 2027-01-31`);
+    const [startTime, endTime] = [timeIn("start"), timeIn("end")];
+    if (site.length > LIMITS.nameLength) return refuse("site", `At most ${LIMITS.nameLength} characters`);
+    if (!workerId || !orderId || !workDate || !startTime || !endTime) return undefined;
+
+    const onOrder = placements.get(workerId + orderId) ?? [];
+    const placement = onOrder.find((terms) => covers(terms, workDate)) ?? onOrder.at(-1);
+    if (!placement) return refuse("order", `Worker ${employeeNumber} has no assignment on ${order}`);
+    const { start, end } = wallSpan({ workDate, startTime, endTime });
+    const times = {
+      startsAt: instantAt(zone, start).toISOString(),
+      endsAt: instantAt(zone, end).toISOString(),
+    };
+    const shift = orRefusal(() => planShift(office, placement, { ...times, site: site || null }));
+    if (!isRefusal(shift)) return shift;
+    const blamed = shift.code === "assignment_not_active" ? "order" : "date";
+    return refuse(shift.details.field === "endsAt" ? "end" : blamed, shift.message);
+  };
+}
+
+const dayOf = (shift: ShiftRow) => shift.workerId + shift.orderId + shift.workDate;
+
+/** The file's shifts, by worker, order and date. Refuses the file if any row has a problem. */
+async function readDays(
+  tx: Database,
+  office: Office,
+  { rows, problems }: Table<Field>,
+  dateOrder: DateOrder,
+) {
+  const read = await shiftReader(tx, office, rows, dateOrder);
+  const days = new Map<string, ShiftRow[]>();
+  const lineByStart = new Map<string, number>();
+  await forEachInTurns(rows, (row) => {
+    const shift = read(row, problems);
+    if (!shift) return;
+    const earlier = lineByStart.get(dayOf(shift) + shift.startsAt);
+    if (earlier)
+      return void problems.push({ line: row.line, field: "start", message: `Repeats line ${earlier}` });
+    lineByStart.set(dayOf(shift) + shift.startsAt, row.line);
+    addTo(days, dayOf(shift), shift);
+  });
+  if (problems.length) throw importFailure(problems);
+  return [...days.values()];
+}
+
+async function storedOn(tx: Database, wanted: ShiftRow[]): Promise<Map<string, ShiftRow[]>> {
+  const days = JSON.stringify(wanted, ["workerId", "orderId", "workDate"]);
+  const rows = await tx
+    .select()
+    .from(shifts)
+    .where(
+      sql`(${shifts.workerId}, ${shifts.orderId}, ${shifts.workDate}) in (
+        select * from json_to_recordset(${jsonParameter(days)}) as ("workerId" uuid, "orderId" uuid, "workDate" date))`,
+    )
+    .orderBy(shifts.startsAt);
+  const stored = new Map<string, ShiftRow[]>();
+  for (const row of rows) addTo(stored, dayOf(row), row);
+  return stored;
+}
+
+/** A shift that the file moves keeps its id, and with it any attendance report. */
+function replaceDay(stored: ShiftRow[], wanted: ShiftRow[], changes: Required<PlanChanges>): void {
+  const spare = stored.filter((old) => !wanted.some((shift) => shift.startsAt === old.startsAt));
+  for (const shift of wanted) {
+    const old = stored.find(({ startsAt }) => startsAt === shift.startsAt) ?? spare.shift();
+    if (!old) changes.created.push(shift);
+    else if (!isSameShift(old, shift)) changes.changed.push({ ...shift, id: old.id });
+  }
+  changes.cancelled.push(...spare);
+}
+
+export async function importShifts(
+  ctx: Context,
+  office: Office,
+  job: ImportJob,
+  givenOrder: DateOrder | undefined,
+): Promise<ShiftImport> {
+  const table = await readTable(job, COLUMNS, LIMITS.importedShifts);
+  const dateOrder = givenOrder ?? settleDateOrder(table.rows);
+
+  return changingPlan(ctx, office, async (tx) => {
+    const changes: Required<PlanChanges> = { created: [], changed: [], cancelled: [] };
+    for (const days of chunks(await readDays(tx, office, table, dateOrder), 1000)) {
+      const stored = await storedOn(tx, days.flat());
+      for (const wanted of days)
+        replaceDay((wanted[0] && stored.get(dayOf(wanted[0]))) ?? [], wanted, changes);
+    }
+    const [created, changed] = [changes.created.length, changes.changed.length];
+    let done = 0;
+    await storePlan(ctx, tx, changes, (count) =>
+      job.report({ done: (done += count), total: created + changed }),
+    );
+    job.checkWanted();
+    return {
+      created,
+      changed,
+      removed: changes.cancelled.length,
+      unchanged: table.rows.length - created - changed,
+      ignoredColumns: table.ignoredColumns,
+    };
+  });
+}
