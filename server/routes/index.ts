@@ -5,6 +5,7 @@ import { authRoutes } from "./auth";
 import { expenseRoutes } from "./expenses";
 import { hoursRoutes } from "./hours";
 import { officeAccountRoutes } from "./office/accounts";
+import { officeImportRoutes } from "./office/imports";
 import { officePayRoutes } from "./office/pay";
 import { officePlanningRoutes } from "./office/planning";
 import { officePrivacyRoutes } from "./office/privacy";
@@ -23,6 +24,12 @@ const healthRoute = route.get("/health", "anyone", "Answer 200 while the databas
   },
 });
 
+const openApiRoute = route.get("/openapi.json", "anyone", "Describe this API", {
+  reply: z.looseObject({ openapi: z.string() }),
+  // Loaded when asked for, because most servers never are.
+  handle: async () => (await import("../openapi")).openApiDocument(ROUTES),
+});
+
 /** Express tries these in order, so the busiest come first. */
 export const ROUTES: Route[] = [
   ...hoursRoutes,
@@ -35,6 +42,8 @@ export const ROUTES: Route[] = [
   ...workerFileRoutes,
   ...officeAccountRoutes,
   ...officePlanningRoutes,
+  ...officeImportRoutes,
   ...officePayRoutes,
   ...officePrivacyRoutes,
+  openApiRoute,
 ];
