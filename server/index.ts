@@ -7,7 +7,7 @@ import { failureCode } from "./config/log";
 import { StartError, type Settings } from "./config/settings";
 import type { Context } from "./context";
 import type { Connection } from "./db/connection";
-import { fileStore } from "./gateways/file-store";
+import { openFileStore } from "./gateways/file-store";
 import { openPushGateways } from "./gateways/push";
 import { kannelGateway } from "./gateways/sms";
 import { openQueue } from "./jobs/queue";
@@ -24,7 +24,7 @@ export async function openContext(settings: Settings, connection: Connection): P
     db: connection.db,
     keyring: await openKeyring(SECRET_KEY, OPERATOR_KEY),
     throttle: passwordThrottle(connection),
-    files: fileStore(settings.DATA_DIR),
+    files: await openFileStore(settings.DATA_DIR),
     sms: kannelGateway(settings),
     push: await openPushGateways(settings),
     queue: await openQueue(connection),

@@ -1,4 +1,3 @@
-import { once } from "node:events";
 import { closeContext, listen, openContext } from "..";
 import { logFailure } from "../config/log";
 import { readSettings, type Settings } from "../config/settings";
@@ -22,8 +21,11 @@ export async function serve(): Promise<void> {
   try {
     const server = await listen(ctx, settings);
     const stopJobs = startJobs(ctx);
+    // The listeners stay, because npm and service managers can each pass on the same signal.
+    const stopping = new Promise((stop) => process.on("SIGTERM", stop).on("SIGINT", stop));
     console.log(`Temp Worker Timesheet is running at ${server.url}${greeting}`);
-    await Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);
+    await stopping;
+    console.log("Stopping once the requests in flight have finished");
     await Promise.all([server.close(), stopJobs()]);
   } finally {
     await closeContext(ctx);

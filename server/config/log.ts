@@ -14,10 +14,10 @@ export function failureCode(error: unknown): string | undefined {
 /** Logs where a failure happened and never its message, which can hold a query's parameters. */
 export function logFailure(during: string, error: unknown): void {
   const failure = error instanceof Error ? error : new Error();
-  const frames = (failure.stack ?? "").replace(failure.message, "").split("\n").slice(1);
+  const frames = (failure.stack ?? "").replace(failure.message, "").split("\n");
   log.error(during, {
     kind: failure.name,
     code: failureCode(error),
-    frames: frames.map((line) => line.trim()),
+    frames: frames.filter((line) => line.startsWith("    at ")).map((line) => line.trim()),
   });
 }

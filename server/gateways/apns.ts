@@ -35,8 +35,8 @@ export function apnsGateway(keyFile: string, settings: Settings): PushGateway {
       if (!failure) return { result: "sent" };
       const [status, reason] = [Number(failure.status), failure.response?.reason];
       if (status === 410) return { result: "unregistered" };
-      if (!reason || isPassingFailure(status) || reason === "ExpiredProviderToken")
-        return { result: "retry" };
+      // A lost connection has no reason, nor has an expired token, which the library has by now renewed.
+      if (!reason || isPassingFailure(status)) return { result: "retry" };
       return { result: "refused", reason };
     },
     close: () => provider.shutdown(),

@@ -2,8 +2,9 @@ import { readFile } from "node:fs/promises";
 import { importPKCS8, SignJWT } from "jose";
 import { LRUCache } from "lru-cache";
 import * as z from "zod";
-import { LIMITS, MINUTE_MS } from "@shared/limits";
+import { LIMITS, MINUTE_MS, SECOND_MS } from "@shared/limits";
 import { PUSH_CHANNEL } from "@shared/vocabulary";
+import { log } from "../config/log";
 import { StartError } from "../config/settings";
 import { isPassingFailure, type PushGateway } from "./push";
 
@@ -35,6 +36,12 @@ async function readAccount(file: string) {
 const post = (url: string | URL, body: string | URLSearchParams, headers?: Record<string, string>) =>
   fetch(url, { method: "POST", body, headers, signal: AbortSignal.timeout(10_000) });
 
+/** Retry-After is a number of seconds or a date. */
+function secondsToWait(reply: Response): number | undefined {
+  const given = reply.headers.get("retry-after") ?? "";
+  return Number(given) || (Date.parse(given) - Date.now()) / SECOND_MS || undefined;
+}
+
 export async function fcmGateway(accountFile: string, origin: string): Promise<PushGateway> {
   const account = await readAccount(accountFile);
   const sendUrl = new URL(`/v1/projects/${account.project_id}/messages:send`, origin);
@@ -55,7 +62,10 @@ export async function fcmGateway(accountFile: string, origin: string): Promise<P
         grant_type: "urn:ietf:params:oauth:grant-type:jwt-bearer",
         assertion,
       });
-      return grant.parse(await (await post(account.token_uri, form)).json()).access_token;
+      const reply = await post(account.token_uri, form);
+      if (!reply.ok)
+        log.error("FCM_SERVICE_ACCOUNT_FILE: the key got no access token", { status: reply.status });
+      return grant.parse(await reply.json()).access_token;
     },
   });
 
@@ -72,11 +82,11 @@ export async function fcmGateway(accountFile: string, origin: string): Promise<P
       if (reply.ok) return { result: "sent" };
       if (reply.status === 401) bearer.clear();
       if (reply.status === 401 || isPassingFailure(reply.status)) {
-        return { result: "retry", afterSeconds: Number(reply.headers.get("retry-after")) || undefined };
+        return { result: "retry", afterSeconds: secondsToWait(reply) };
       }
       const { status, details } = failure.parse(JSON.parse(body)).error;
-      const isGone = details.some(({ errorCode }) => errorCode === "UNREGISTERED");
-      return isGone ? { result: "unregistered" } : { result: "refused", reason: status };
+      const reason = details.find(({ errorCode }) => errorCode)?.errorCode ?? status;
+      return reason === "UNREGISTERED" ? { result: "unregistered" } : { result: "refused", reason };
     },
   };
 }

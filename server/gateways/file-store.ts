@@ -1,14 +1,15 @@
 import { randomUUID } from "node:crypto";
-import { existsSync } from "node:fs";
-import { mkdir, open, readdir, rename, rm, stat, writeFile } from "node:fs/promises";
+import { constants, existsSync, statSync } from "node:fs";
+import { access, mkdir, open, readdir, rename, rm, writeFile } from "node:fs/promises";
 import { dirname, resolve } from "node:path";
 import { Refusal } from "@shared/errors";
-import { failureCode } from "../config/log";
+import { failureCode, logFailure } from "../config/log";
+import { StartError } from "../config/settings";
 
 /** Files are named by the id of their record, and never by anything that a user typed. */
 export type StoredFile = { agencyId: string; id: string };
 
-export type FileStore = ReturnType<typeof fileStore>;
+export type FileStore = Awaited<ReturnType<typeof openFileStore>>;
 
 const NO_ROOM = ["ENOSPC", "EDQUOT", "EFBIG"];
 
@@ -17,8 +18,15 @@ async function flush(path: string, flags: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
-export function fileStore(dataDir: string) {
-  const folderOf = (agencyId: string) => resolve(dataDir, "files", agencyId);
+export async function openFileStore(dataDir: string) {
+  const root = resolve(dataDir, "files");
+  try {
+    await mkdir(root, { recursive: true, mode: 0o700 });
+    await access(root, constants.W_OK);
+  } catch (error) {
+    throw new StartError(`DATA_DIR: cannot write to ${root} (${failureCode(error)})`);
+  }
+  const folderOf = (agencyId: string) => resolve(root, agencyId);
   const pathOf = ({ agencyId, id }: StoredFile) => resolve(folderOf(agencyId), id);
 
   async function remove(files: readonly StoredFile[]): Promise<void> {
@@ -44,7 +52,9 @@ export function fileStore(dataDir: string) {
         if (isNewFolder) await flush(dirname(folder), "r");
       } catch (error) {
         await rm(partial, { force: true });
-        throw NO_ROOM.includes(failureCode(error) ?? "") ? new Refusal("storage_full") : error;
+        if (!NO_ROOM.includes(failureCode(error) ?? "")) throw error;
+        logFailure("storing a file", error);
+        throw new Refusal("storage_full");
       }
     },
 
@@ -53,7 +63,9 @@ export function fileStore(dataDir: string) {
       if (!existsSync(folderOf(agencyId))) return;
       for (const id of await readdir(folderOf(agencyId))) {
         const file = { agencyId, id };
-        if (!keptIds.has(id) && (await stat(pathOf(file))).mtime < writtenBefore) await remove([file]);
+        // An upload that has finished since the listing is no longer there under that name.
+        const stray = !keptIds.has(id) && statSync(pathOf(file), { throwIfNoEntry: false });
+        if (stray && stray.mtime < writtenBefore) await remove([file]);
       }
     },
   };

@@ -1,8 +1,9 @@
-import { and, eq, gt, or } from "drizzle-orm";
+import { and, eq, exists, gt, or } from "drizzle-orm";
 import { SECOND_MS } from "@shared/limits";
 import { log } from "../config/log";
 import type { Context } from "../context";
 import { amongIds } from "../db/conditions";
+import type { Database } from "../db/connection";
 import { sessions, shifts, users } from "../db/schema";
 import { isLive } from "../services/auth/sessions";
 import { composePush, preferenceFor, type Delivery, type Notice, type Reminder } from "./notices";
@@ -52,6 +53,18 @@ export async function remind(ctx: Context, { shiftId, startsAt }: Reminder): Pro
   );
 }
 
+/** A push that had to wait must not announce a shift that has been moved or cancelled meanwhile. */
+function isStillTrue(db: Database, { kind, date, time, postponed }: Delivery) {
+  if (!postponed || !time || kind === "shift_cancelled" || kind === "shifts_changed") return undefined;
+  const isTheirs = or(eq(shifts.workerId, users.id), eq(shifts.companyId, users.customerCompanyId));
+  return exists(
+    db
+      .select()
+      .from(shifts)
+      .where(and(isTheirs, eq(shifts.workDate, date), eq(shifts.startTime, time))),
+  );
+}
+
 export async function deliver(ctx: Context, delivery: Delivery): Promise<void> {
   const [device] = await ctx.db
     .select({ token: sessions.pushToken, platform: sessions.pushPlatform, language: users.language })
@@ -62,6 +75,7 @@ export async function deliver(ctx: Context, delivery: Delivery): Promise<void> {
         eq(sessions.id, delivery.sessionId),
         users.active.getSQL(),
         users[preferenceFor(delivery)].getSQL(),
+        isStillTrue(ctx.db, delivery),
       ),
     );
   if (!device) return;

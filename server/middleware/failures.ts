@@ -3,6 +3,7 @@ import { isRefusal, Refusal } from "@shared/errors";
 import { failureCode, logFailure } from "../config/log";
 
 const UNIQUE_VIOLATION = "23505";
+const FOREIGN_KEY_VIOLATION = "23503";
 const DISK_FULL = "53100";
 
 const DUPLICATES: Record<string, [field: string, message: string]> = {
@@ -15,7 +16,15 @@ const DUPLICATES: Record<string, [field: string, message: string]> = {
 };
 
 // A lost connection, a deadlock or a database that is starting: trying again helps.
-const PASSING = /^(08|40|57|53|ECONN|EPIPE|ETIMEDOUT)/;
+const PASSING_CODE = /^(08|40|57|53|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)/;
+// pg gives these no code.
+const PASSING_MESSAGE = /^(Connection terminated|Client has encountered a connection error|timeout exceeded)/;
+
+const isPassing = (error: unknown): boolean =>
+  error instanceof Error &&
+  (PASSING_CODE.test(failureCode(error) ?? "") ||
+    PASSING_MESSAGE.test(error.message) ||
+    isPassing(error.cause));
 
 function duplicateIn(error: unknown): Refusal {
   const cause = error instanceof Error ? error.cause : undefined;
@@ -30,8 +39,10 @@ export function asRefusal(error: unknown, during: string): Refusal {
   const code = failureCode(error) ?? "";
   if (code === UNIQUE_VIOLATION) return duplicateIn(error);
   logFailure(during, error);
+  // Ids are checked before a write, so this is a record that was removed in between.
+  if (code === FOREIGN_KEY_VIOLATION) return new Refusal("not_found");
   if (code === DISK_FULL) return new Refusal("storage_full");
-  return new Refusal(PASSING.test(code) ? "unavailable" : "server_error");
+  return new Refusal(isPassing(error) ? "unavailable" : "server_error");
 }
 
 export function errorBody({ code, message, details }: Refusal) {

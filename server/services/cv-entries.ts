@@ -7,6 +7,7 @@ import type { Context } from "../context";
 import { keyset } from "../db/keyset";
 import { cvEntries } from "../db/schema";
 import type { Worker } from "./callers";
+import { writingFor } from "./privacy/unerased";
 
 const own = (worker: Worker) => eq(cvEntries.workerId, worker.id);
 const byTitle = keyset({ title: cvEntries.title, id: cvEntries.id });
@@ -21,21 +22,20 @@ export async function saveCvEntry(
   input: CvEntryInput,
 ): Promise<CvEntry> {
   checkDateOrder(input.fromDate, input.toDate, "toDate");
-  const [saved] = await db
-    .insert(cvEntries)
-    .values({ ...input, id, workerId: worker.id })
-    .onConflictDoUpdate({ target: cvEntries.id, set: input, setWhere: own(worker) })
-    .returning();
+  const [saved] = await writingFor(db, worker, (tx) =>
+    tx
+      .insert(cvEntries)
+      .values({ ...input, id, workerId: worker.id })
+      .onConflictDoUpdate({ target: cvEntries.id, set: input, setWhere: own(worker) })
+      .returning(),
+  );
   return found(saved);
 }
 
 export async function deleteCvEntry({ db }: Context, worker: Worker, id: string): Promise<void> {
-  found(
-    (
-      await db
-        .delete(cvEntries)
-        .where(and(own(worker), eq(cvEntries.id, id)))
-        .returning()
-    )[0],
-  );
+  const [deleted] = await db
+    .delete(cvEntries)
+    .where(and(own(worker), eq(cvEntries.id, id)))
+    .returning();
+  found(deleted);
 }

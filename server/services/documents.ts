@@ -8,6 +8,7 @@ import { keyset } from "../db/keyset";
 import { documents, media } from "../db/schema";
 import type { Worker } from "./callers";
 import { mediaUrl, ownUpload, removeUnattached } from "./media";
+import { writingFor } from "./privacy/unerased";
 
 const { mediaId, ...shownColumns } = getTableColumns(documents);
 
@@ -31,19 +32,21 @@ export const listDocuments = (
   paging: Paging,
 ): Promise<Page<WorkerDocument>> => byName.list(selectDocuments(db), own(worker), paging);
 
-export async function saveDocument(
+export function saveDocument(
   { db }: Context,
   worker: Worker,
   id: string,
   input: DocumentInput,
 ): Promise<WorkerDocument> {
   const { fileUrl, ...details } = input;
-  const values = { ...details, mediaId: (await ownUpload(db, worker, fileUrl, "fileUrl")).id };
-  await db
-    .insert(documents)
-    .values({ ...values, id, workerId: worker.id })
-    .onConflictDoUpdate({ target: documents.id, set: values, setWhere: own(worker) });
-  return found((await selectDocuments(db).where(and(own(worker), eq(documents.id, id))))[0]);
+  return writingFor(db, worker, async (tx) => {
+    const values = { ...details, mediaId: (await ownUpload(tx, worker, fileUrl, "fileUrl")).id };
+    await tx
+      .insert(documents)
+      .values({ ...values, id, workerId: worker.id })
+      .onConflictDoUpdate({ target: documents.id, set: values, setWhere: own(worker) });
+    return found((await selectDocuments(tx).where(and(own(worker), eq(documents.id, id))))[0]);
+  });
 }
 
 export async function deleteDocument(ctx: Context, worker: Worker, id: string): Promise<void> {

@@ -2,14 +2,15 @@ import { randomUUID } from "node:crypto";
 import { and, eq, exists, notExists, or, sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { fileTypeFromBuffer } from "file-type";
-import { found, Refusal } from "@shared/errors";
+import { found, isRefusal, Refusal } from "@shared/errors";
 import { checkedFileType, FILE_EXTENSIONS, MEDIA_PATH } from "@shared/rules/documents";
 import { id as idSchema } from "@shared/schemas/fields";
 import type { FileType } from "@shared/vocabulary";
 import type { Context } from "../context";
-import { only, type Database } from "../db/connection";
+import type { Database } from "../db/connection";
 import { assignments, documents, expenses, media, payslips } from "../db/schema";
 import { scopeOf, type Caller, type Worker } from "./callers";
+import { writingFor } from "./privacy/unerased";
 
 const MOST_PIXELS = 52_000_000;
 
@@ -39,12 +40,14 @@ export async function storeUpload(ctx: Context, owner: { id: string; agencyId: s
   const file = { id: randomUUID(), agencyId: owner.agencyId };
   await ctx.files.write(file, await withoutMetadata(bytes, type));
   const record = { ...file, ownerId: owner.id, type, uploadedAt: new Date().toISOString() };
-  return only(
-    await ctx.db
-      .insert(media)
-      .values(record)
-      .returning({ id: media.id, url: mediaUrl(media.id) }),
-  );
+  try {
+    await writingFor(ctx.db, owner, (tx) => tx.insert(media).values(record));
+  } catch (error) {
+    // After any other failure the record may have been written, so the file is left to the sweep.
+    if (isRefusal(error)) await ctx.files.remove([file]);
+    throw error;
+  }
+  return { id: file.id, url: MEDIA_PATH + file.id };
 }
 
 const attaching = (db: Database, table: typeof expenses | typeof documents | typeof payslips, where?: SQL) =>
@@ -79,14 +82,8 @@ function readableBy(db: Database, caller: Caller): SQL | undefined {
 }
 
 export async function mediaFile({ db, files }: Context, caller: Caller, id: string) {
-  const file = found(
-    (
-      await db
-        .select()
-        .from(media)
-        .where(and(eq(media.id, id), readableBy(db, caller)))
-    )[0],
-  );
+  const wanted = and(eq(media.id, id), readableBy(db, caller));
+  const file = found((await db.select().from(media).where(wanted))[0]);
   return { path: files.pathOf(file), type: file.type, name: `${file.id}.${FILE_EXTENSIONS[file.type]}` };
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, inArray, or, sql, type SQL } from "drizzle-orm";
+import { and, eq, inArray, isNull, notInArray, or, sql, type SQL } from "drizzle-orm";
 import { Refusal } from "@shared/errors";
 import { purgeDate } from "@shared/rules/privacy";
 import type { Context } from "../../context";
@@ -11,7 +11,7 @@ import { removeUnattached } from "../media";
 import { isUnpaid } from "../office/payroll";
 import { todayIn } from "../zones";
 
-const { users, timeEntries, expenses, assignments, privacyRequests, payrollRuns } = tables;
+const { users, timeEntries, entryEvents, expenses, assignments, privacyRequests, payrollRuns } = tables;
 
 async function checkSettled(tx: Database, userId: string): Promise<void> {
   const entries = (which: SQL) => tx.$count(timeEntries, and(eq(timeEntries.workerId, userId), which));
@@ -36,32 +36,94 @@ async function deleteEntries(tx: Database, userId: string, which?: SQL): Promise
     .where(and(eq(timeEntries.workerId, userId), which))
     .returning({ id: timeEntries.id });
   const ids = deleted.map(({ id }) => id);
-  for (const table of [tables.entryEvents, tables.payrollLines])
+  for (const table of [entryEvents, tables.payrollLines])
     await tx.delete(table).where(amongIds(table.entryId, ids));
 }
+
+const entryIdsOf = (tx: Database, userId: string) =>
+  tx.select({ id: timeEntries.id }).from(timeEntries).where(eq(timeEntries.workerId, userId));
+
+/** What a worker typed and never sent is a draft too: earlier versions, and edits after a rejection. */
+async function eraseDrafts(tx: Database, userId: string): Promise<void> {
+  await deleteEntries(tx, userId, inArray(timeEntries.status, ["draft", "deleted"]));
+  await tx
+    .update(timeEntries)
+    .set({
+      note: sql`${timeEntries.submission} ->> 'note'`,
+      updatedAt: sql`${timeEntries.updatedAt} + interval '1 ms'`,
+    })
+    .where(and(eq(timeEntries.workerId, userId), eq(timeEntries.status, "rejected")));
+  await tx
+    .delete(entryEvents)
+    .where(and(inArray(entryEvents.entryId, entryIdsOf(tx, userId)), isNull(entryEvents.companyId)));
+}
+
+/** An assignment stays only for the hours and expenses that point at it. */
+async function endAssignments(tx: Database, userId: string, today: string): Promise<void> {
+  const own = eq(assignments.workerId, userId);
+  const unused = [timeEntries, expenses].map((table) =>
+    notInArray(
+      assignments.id,
+      tx.select({ id: table.assignmentId }).from(table).where(eq(table.workerId, userId)),
+    ),
+  );
+  await tx.delete(assignments).where(and(own, ...unused));
+  await tx
+    .update(assignments)
+    .set({ status: "ended", endedOn: sql`least(${assignments.endedOn}, ${today})`, rejectReason: null })
+    .where(own);
+}
+
+async function withdrawExports(tx: Database, userId: string): Promise<void> {
+  const own = and(eq(privacyRequests.userId, userId), eq(privacyRequests.kind, "export"));
+  await tx
+    .update(privacyRequests)
+    .set({ status: "refused", refusalReason: "The account was deleted" })
+    .where(and(own, inArray(privacyRequests.status, ["requested", "processing"])));
+  await tx.update(privacyRequests).set({ resultExpiresAt: null }).where(own);
+}
+
+function isNamedInRecords(userId: string) {
+  const { payslips } = tables;
+  const naming = [
+    timeEntries.workerId,
+    expenses.workerId,
+    payslips.workerId,
+    expenses.reviewedBy,
+    entryEvents.actorId,
+  ];
+  return or(...naming.map((column) => sql`exists (select from ${column.table} where ${column} = ${userId})`));
+}
+
+const WITHOUT_DETAILS = {
+  email: null,
+  phone: null,
+  address: null,
+  summary: null,
+  passwordHash: null,
+  twoFactorMethod: "none",
+  active: false,
+  biometricsEnabled: false,
+  shiftReminders: false,
+  approvalUpdates: false,
+} as const;
+
+const NAMELESS = { fullName: "", employeeNumber: null, purgeOn: null };
 
 /** Leaves the decided hours, expenses and payslips, with the name and number that say whose they are. */
 export async function eraseUser(tx: Database, office: Office, userId: string): Promise<void> {
   const today = todayIn(office.timeZone);
+  const erased = {
+    username: `deleted-${userId}`,
+    erasedAt: new Date().toISOString(),
+    purgeOn: purgeDate(today),
+  };
   await tx
     .update(users)
-    .set({
-      ...{
-        email: null,
-        phone: null,
-        address: null,
-        summary: null,
-        passwordHash: null,
-        twoFactorMethod: "none",
-      },
-      ...{ active: false, biometricsEnabled: false, shiftReminders: false, approvalUpdates: false },
-      username: `deleted-${userId}`,
-      erasedAt: new Date().toISOString(),
-      purgeOn: purgeDate(today),
-    })
+    .set({ ...WITHOUT_DETAILS, ...erased })
     .where(eq(users.id, userId));
   // Drafts go first: a submission that races this waits for their rows, and is then counted or refused.
-  await deleteEntries(tx, userId, inArray(timeEntries.status, ["draft", "deleted"]));
+  await eraseDrafts(tx, userId);
   await checkSettled(tx, userId);
 
   for (const table of [tables.sessions, tables.twoFactor, tables.signInNames])
@@ -69,33 +131,13 @@ export async function eraseUser(tx: Database, office: Office, userId: string): P
   for (const table of [tables.cvEntries, tables.documents, tables.shifts])
     await tx.delete(table).where(eq(table.workerId, userId));
   await clearWrongPasswords(tx, userId);
-  await tx
-    .update(assignments)
-    .set({ status: "ended", endedOn: sql`least(${assignments.endedOn}, ${today})`, rejectReason: null })
-    .where(eq(assignments.workerId, userId));
-
-  const ownExports = and(eq(privacyRequests.userId, userId), eq(privacyRequests.kind, "export"));
-  await tx.update(privacyRequests).set({ resultExpiresAt: null }).where(ownExports);
-  await tx
-    .update(privacyRequests)
-    .set({ status: "refused", refusalReason: "The account was deleted" })
-    .where(and(ownExports, inArray(privacyRequests.status, ["requested", "processing"])));
-
-  const kept = [
-    ...[timeEntries, expenses, tables.payslips].map((table) => [table, eq(table.workerId, userId)] as const),
-    [tables.entryEvents, eq(tables.entryEvents.actorId, userId)] as const,
-    [expenses, eq(expenses.reviewedBy, userId)] as const,
-  ];
-  const isNamedInRecords = or(
-    ...kept.map(([table, where]) => sql`exists (select from ${table} where ${where})`),
-  );
+  await endAssignments(tx, userId, today);
+  await withdrawExports(tx, userId);
   await tx
     .update(users)
     .set(NAMELESS)
-    .where(and(eq(users.id, userId), sql`not ${isNamedInRecords}`));
+    .where(and(eq(users.id, userId), sql`not ${isNamedInRecords(userId)}`));
 }
-
-const NAMELESS = { fullName: "", employeeNumber: null, purgeOn: null };
 
 export async function removeFilesOf(ctx: Context, userId: string): Promise<void> {
   await removeUnattached(ctx, eq(tables.media.ownerId, userId));
@@ -116,6 +158,7 @@ export async function purgeRecords(ctx: Context, userId: string): Promise<void> 
       .update(payrollRuns)
       .set({ report: sql`jsonb_set(${payrollRuns.report}, '{withoutEmployeeNumber}', ${others})` })
       .where(sql`${named} @> jsonb_build_array(jsonb_build_object('id', ${userId}::text))`);
+    await tx.update(privacyRequests).set({ refusalReason: null }).where(eq(privacyRequests.userId, userId));
     await tx.update(users).set(NAMELESS).where(eq(users.id, userId));
   });
   await removeFilesOf(ctx, userId);

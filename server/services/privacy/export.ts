@@ -1,5 +1,5 @@
 import { PassThrough } from "node:stream";
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, getTableColumns, inArray } from "drizzle-orm";
 import { ZipFile } from "yazl";
 import { FILE_EXTENSIONS } from "@shared/rules/documents";
 import type { Context } from "../../context";
@@ -11,9 +11,9 @@ import { accountOf, toUser } from "../profiles";
 /** A customer's decisions are about other people, so a customer's export holds only the account. */
 async function recordsOf(db: Database, userId: string) {
   const { timeEntries, entryEvents, shifts, attendance, sessions, privacyRequests, twoFactor } = tables;
-  const own = (
-    table: (typeof tables)["assignments" | "expenses" | "payslips" | "cvEntries" | "documents" | "shifts"],
-  ) => db.select().from(table).where(eq(table.workerId, userId));
+  const { assignments, orders, companies } = tables;
+  const own = (table: (typeof tables)["expenses" | "payslips" | "cvEntries" | "documents" | "shifts"]) =>
+    db.select().from(table).where(eq(table.workerId, userId));
   const ownIds = (table: typeof timeEntries | typeof shifts) =>
     db.select({ id: table.id }).from(table).where(eq(table.workerId, userId));
   const { deviceName, createdAt, lastUsedAt } = sessions;
@@ -27,15 +27,22 @@ async function recordsOf(db: Database, userId: string) {
       .select({ deviceName, createdAt, lastUsedAt })
       .from(sessions)
       .where(eq(sessions.userId, userId)),
-    assignments: await own(tables.assignments),
+    assignments: await db
+      .select({ ...getTableColumns(assignments), orderTitle: orders.title, companyName: companies.name })
+      .from(assignments)
+      .innerJoin(orders, eq(orders.id, assignments.orderId))
+      .innerJoin(companies, eq(companies.id, assignments.companyId))
+      .where(eq(assignments.workerId, userId)),
     hours: await db
       .select(entryColumns)
       .from(timeEntries)
-      .where(and(eq(timeEntries.workerId, userId), isUndeleted)),
+      .where(and(eq(timeEntries.workerId, userId), isUndeleted))
+      .orderBy(timeEntries.workDate, timeEntries.startTime),
     hoursHistory: await db
       .select()
       .from(entryEvents)
-      .where(inArray(entryEvents.entryId, ownIds(timeEntries))),
+      .where(inArray(entryEvents.entryId, ownIds(timeEntries)))
+      .orderBy(entryEvents.id),
     expenses: await own(tables.expenses),
     payslips: await own(tables.payslips),
     cvEntries: await own(tables.cvEntries),

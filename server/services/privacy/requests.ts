@@ -1,5 +1,5 @@
 import { and, eq, inArray } from "drizzle-orm";
-import { found, Refusal } from "@shared/errors";
+import { found, isRefusal, Refusal } from "@shared/errors";
 import { exportExpiry, isOpenRequest } from "@shared/rules/privacy";
 import { checkedReason } from "@shared/rules/review";
 import type { PrivacyRequest } from "@shared/schemas/account";
@@ -13,6 +13,7 @@ import { privacyRequests } from "../../db/schema";
 import type { Caller, Member, Office } from "../callers";
 import { eraseUser, removeFilesOf } from "./erasure";
 import { writeExport } from "./export";
+import { writingFor } from "./unerased";
 
 type RequestRow = typeof privacyRequests.$inferSelect;
 
@@ -29,15 +30,10 @@ const visibleTo = (caller: Caller) =>
     ? eq(privacyRequests.agencyId, caller.agencyId)
     : eq(privacyRequests.userId, caller.id);
 
-const rowFor = async (db: Database, caller: Caller, id: string) =>
-  found(
-    (
-      await db
-        .select()
-        .from(privacyRequests)
-        .where(and(visibleTo(caller), eq(privacyRequests.id, id)))
-    )[0],
-  );
+async function rowFor(db: Database, caller: Caller, id: string): Promise<RequestRow> {
+  const wanted = and(visibleTo(caller), eq(privacyRequests.id, id));
+  return found((await db.select().from(privacyRequests).where(wanted))[0]);
+}
 
 const newestFirst = keyset({ createdAt: privacyRequests.createdAt, id: privacyRequests.id }, "desc");
 
@@ -55,17 +51,19 @@ export async function requestPrivacy(
   member: Member,
   kind: PrivacyKind,
 ): Promise<PrivacyRequest> {
-  const [created] = await db
-    .insert(privacyRequests)
-    .values({
-      agencyId: member.agencyId,
-      userId: member.id,
-      kind,
-      status: "requested",
-      createdAt: new Date().toISOString(),
-    })
-    .onConflictDoNothing()
-    .returning();
+  const [created] = await writingFor(db, member, (tx) =>
+    tx
+      .insert(privacyRequests)
+      .values({
+        agencyId: member.agencyId,
+        userId: member.id,
+        kind,
+        status: "requested",
+        createdAt: new Date().toISOString(),
+      })
+      .onConflictDoNothing()
+      .returning(),
+  );
   if (created) return toRequest(created);
   const earlier = await db
     .select()
@@ -97,17 +95,22 @@ async function moveOn(
   throw new Refusal("wrong_state", { current: toRequest(await rowFor(db, office, id)) });
 }
 
+async function completeExport(ctx: Context, office: Office, id: string): Promise<RequestRow> {
+  const request = await moveOn(ctx.db, office, id, { status: "processing" });
+  await writeExport(ctx, request);
+  try {
+    const resultExpiresAt = exportExpiry(new Date()).toISOString();
+    return await moveOn(ctx.db, office, id, { status: "completed", resultExpiresAt });
+  } catch (error) {
+    // The request was refused, or its user deleted, while the file was being written.
+    if (isRefusal(error) && !hasFile(await rowFor(ctx.db, office, id))) await ctx.files.remove([request]);
+    throw error;
+  }
+}
+
 export async function completeRequest(ctx: Context, office: Office, id: string): Promise<PrivacyRequest> {
   const { kind, userId } = await rowFor(ctx.db, office, id);
-  if (kind === "export") {
-    await writeExport(ctx, await moveOn(ctx.db, office, id, { status: "processing" }));
-    return toRequest(
-      await moveOn(ctx.db, office, id, {
-        status: "completed",
-        resultExpiresAt: exportExpiry(new Date()).toISOString(),
-      }),
-    );
-  }
+  if (kind === "export") return toRequest(await completeExport(ctx, office, id));
   const completed = await ctx.db.transaction(async (tx) => {
     const request = await moveOn(tx, office, id, { status: "completed" });
     await eraseUser(tx, office, userId);
