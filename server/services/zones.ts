@@ -8,9 +8,10 @@ function scan(timeZone: string, firstYear: number, lastYear: number): Zone {
   const start = new Date(Date.UTC(firstYear, 0));
   const changes = tzScan(timeZone, { start, end: new Date(Date.UTC(lastYear + 1, 0)) }).map(
     ({ date, offset }) => {
-      // The scan moves by whole hours, and some zones change on the half hour.
-      const at = date.getTime() / MINUTE_MS;
-      return { at: tzOffset(timeZone, new Date((at - 30) * MINUTE_MS)) === offset ? at - 30 : at, offset };
+      // The scan moves by whole hours, and some zones change between them.
+      let at = date.getTime() / MINUTE_MS;
+      while (tzOffset(timeZone, new Date((at - 1) * MINUTE_MS)) === offset) at--;
+      return { at, offset };
     },
   );
   return { firstOffset: tzOffset(timeZone, start), changes };

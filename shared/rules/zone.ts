@@ -24,7 +24,7 @@ function offsetAfter(zone: Zone, hasPassed: (at: number, before: number, after: 
 const utcMinutes = (zone: Zone, wall: number) =>
   wall - offsetAfter(zone, (at, before, after) => wall >= at + Math.max(before, after));
 
-function wallMinutesAt(zone: Zone, instant: Date): number {
+export function wallMinutesAt(zone: Zone, instant: Date): number {
   const minutes = Math.floor(instant.getTime() / MINUTE_MS);
   return minutes + offsetAfter(zone, (at) => minutes >= at);
 }

@@ -46,7 +46,7 @@ export const currency = z
   .toUpperCase()
   .regex(/^[A-Z]{3}$/, "Must be three letters, such as DKK");
 export const money = z.number().refine((value) => Number(value.toFixed(2)) === value, "At most two decimals");
-export const phone = text(30).regex(/^\+?[\d ()-]{4,}$/, "Must be a phone number");
+export const phone = text(30).regex(/^(?=(?:\D*\d){4})\+?[\d ()-]+$/, "Must be a phone number");
 
 /** A timestamp in a reply. */
 export const moment = z.iso.datetime();
