@@ -40,7 +40,7 @@ export type Settings = z.output<typeof settingsSchema>;
 export class StartError extends Error {}
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
-  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim()));
   const result = settingsSchema.safeParse(given);
   const problems = [
     ...(result.error?.issues.map((issue) => `${issue.path.join(".")}: ${issue.message}`) ?? []),

@@ -30,7 +30,7 @@ const GUARDS: { [Who in Access]: (ctx: Context, bearer: string) => Promise<Calle
 
 /** A route that names no callers stops the server from starting. */
 export function guardFor(access: Access): (ctx: Context, request: Request) => Promise<Callers[Access]> {
+  if (!Object.hasOwn(GUARDS, access)) throw new Error("Every route must declare who may call it");
   const guard = GUARDS[access];
-  if (!guard) throw new Error("Every route must declare who may call it");
   return (ctx, request) => guard(ctx, /^Bearer (.+)$/i.exec(request.headers.authorization ?? "")?.[1] ?? "");
 }

@@ -1,4 +1,5 @@
-import { eq, sql } from "drizzle-orm";
+import { and, eq, isNull, sql } from "drizzle-orm";
+import { Refusal } from "@shared/errors";
 import type { Profile, User } from "@shared/schemas/auth";
 import type { Context } from "../context";
 import { only, prepared } from "../db/connection";
@@ -52,9 +53,12 @@ export async function changeProfile(
   userId: string,
   change: Partial<UserRow>,
 ): Promise<Profile> {
-  await ctx.db
+  const [changed] = await ctx.db
     .update(users)
     .set({ ...change, id: userId })
-    .where(eq(users.id, userId));
+    // A deletion can complete after the access check, and what it erased must stay erased.
+    .where(and(eq(users.id, userId), isNull(users.erasedAt)))
+    .returning({ id: users.id });
+  if (!changed) throw new Refusal("account_inactive");
   return profileOf(ctx, userId);
 }

@@ -75,13 +75,25 @@ export async function sendSmsCode(ctx: Context, user: { id: string; language: La
   if (!ctx.sms) throw new Refusal("sms_unavailable");
   const { codeDigits, codeWindowMs } = SIGN_IN_LIMITS;
   const code = String(randomInt(10 ** codeDigits)).padStart(codeDigits, "0");
+  const now = new Date();
+  const smsCode = {
+    hash: ctx.keyring.mac("sms", user.id, phone, code),
+    expiresAt: now.getTime() + codeWindowMs,
+  };
+  let earlierCode: FactorState["smsCode"] = null;
   await changeFactorState(ctx, user.id, (state) => {
-    checkUnlocked(state, new Date());
-    const hash = ctx.keyring.mac("sms", user.id, phone, code);
-    return {
-      smsSentAt: countSms(state.smsSentAt, new Date()),
-      smsCode: { hash, expiresAt: Date.now() + codeWindowMs },
-    };
+    checkUnlocked(state, now);
+    earlierCode = state.smsCode;
+    return { smsSentAt: countSms(state.smsSentAt, now), smsCode };
   });
-  await ctx.sms(phone, SMS_TEXTS[user.language](code));
+  try {
+    await ctx.sms(phone, SMS_TEXTS[user.language](code));
+  } catch (error) {
+    // Or ten tries while the gateway is down would shut the user out for a day.
+    await changeFactorState(ctx, user.id, (state) => ({
+      smsSentAt: state.smsSentAt.filter((time) => time !== now.getTime()),
+      smsCode: state.smsCode?.hash === smsCode.hash ? earlierCode : state.smsCode,
+    }));
+    throw error;
+  }
 }

@@ -1,7 +1,7 @@
 import { and, eq, sql } from "drizzle-orm";
 import type * as z from "zod";
 import { Refusal } from "@shared/errors";
-import { normalSignInName, withoutPersonalFields } from "@shared/rules/sign-in";
+import { normalPassword, normalSignInName, withoutPersonalFields } from "@shared/rules/sign-in";
 import type { PasswordChange, signInInput, SignInReply } from "@shared/schemas/auth";
 import type { Context } from "../../context";
 import { prepared } from "../../db/connection";
@@ -40,10 +40,11 @@ export async function admit(
   session: { deviceName: string | null; deviceId?: string; awaitsCode: boolean },
 ): Promise<SignInReply> {
   const { deviceName, deviceId = randomToken(), awaitsCode } = session;
-  const { id: userId, passwordHash } = account.user;
+  const { id: userId, passwordHash, twoFactorMethod } = account.user;
+  const checkedAgainst = { passwordHash, twoFactorMethod };
   const profile = toProfile(ctx, account);
   return {
-    ...(await openSession(ctx, { userId, passwordHash, deviceName, awaitsCode })),
+    ...(await openSession(ctx, { userId, ...checkedAgainst, deviceName, awaitsCode })),
     user: awaitsCode ? withoutPersonalFields(profile) : profile,
     twoFactorRequired: awaitsCode,
     deviceToken: awaitsCode ? null : deviceToken(ctx, userId, deviceId),
@@ -88,10 +89,11 @@ export async function confirmPassword(
 export async function changePassword(ctx: Context, member: Member, change: PasswordChange): Promise<void> {
   const { user } = await confirmPassword(ctx, member, change.currentPassword, "currentPassword");
   const passwordHash = await hashChosenPassword(change.newPassword, "newPassword");
+  const isUnchanged = normalPassword(change.newPassword) === normalPassword(change.currentPassword);
   await ctx.db.transaction(async (tx) => {
     const [changed] = await tx
       .update(users)
-      .set({ passwordHash, hasIssuedPassword: false })
+      .set({ passwordHash, hasIssuedPassword: user.hasIssuedPassword && isUnchanged })
       .where(and(eq(users.id, member.id), eq(users.passwordHash, user.passwordHash ?? "")))
       .returning({ id: users.id });
     // A reset by the agency in the meantime stands.

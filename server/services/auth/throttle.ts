@@ -1,11 +1,14 @@
 import { like } from "drizzle-orm";
-import { RateLimiterPostgres, type RateLimiterRes } from "rate-limiter-flexible";
+import { RateLimiterPostgres } from "rate-limiter-flexible";
 import { SIGN_IN_LIMITS } from "@shared/limits";
 import { tooManyAttempts } from "@shared/rules/sign-in";
 import type { Connection, Database } from "../../db/connection";
 import { wrongPasswords } from "../../db/schema";
 
-/** A device that has signed in before is counted alone, so that nobody else can lock it out. */
+/**
+ * Devices that have signed in before are counted apart, so that nobody else can lock them out. They still
+ * share a limit, or someone who once knew the password could gather devices and guess without end.
+ */
 export type Attempt = { account: string; source: string; isKnownDevice: boolean };
 
 export type PasswordThrottle = ReturnType<typeof passwordThrottle>;
@@ -24,25 +27,33 @@ export function passwordThrottle(connection: Connection) {
 
   /** Runs the check of a password unless the attempt is over a limit, and counts it when it is wrong. */
   return async function throttled(attempt: Attempt, matches: () => Promise<boolean>): Promise<boolean> {
-    const counters = [{ limiter: perSource, key: `${attempt.account} ${attempt.source}` }];
-    if (!attempt.isKnownDevice) counters.push({ limiter: perAccount, key: attempt.account });
+    const { account, source, isKnownDevice } = attempt;
+    const counters = [
+      { limiter: perSource, key: `${account} ${source}` },
+      { limiter: perAccount, key: isKnownDevice ? `${account} known` : account },
+    ];
 
-    async function refuseIfSpent(
-      read: (counter: (typeof counters)[number]) => Promise<RateLimiterRes | null>,
-      own: number,
-    ) {
-      for (const counter of counters) {
-        const count = await read(counter);
-        if (count && count.consumedPoints - own >= counter.limiter.points)
-          throw tooManyAttempts(count.msBeforeNext);
+    async function refuseIfSpent(): Promise<void> {
+      const waits = await Promise.all(
+        counters.map(async ({ limiter, key }) => {
+          const count = await limiter.get(key);
+          return count?.remainingPoints === 0 ? count.msBeforeNext : 0;
+        }),
+      );
+      if (waits.some(Boolean)) throw tooManyAttempts(Math.max(...waits));
+    }
+
+    async function countWrong(): Promise<void> {
+      for (const { limiter, key } of counters) {
+        const count = await limiter.penalty(key);
+        if (count.consumedPoints > limiter.points) throw tooManyAttempts(count.msBeforeNext);
       }
     }
 
-    await refuseIfSpent(({ limiter, key }) => limiter.get(key), 0);
+    await refuseIfSpent();
     const isRight = await matches();
     // Guesses sent at once all pass the first look, so the count decides again before any is answered.
-    if (isRight) await refuseIfSpent(({ limiter, key }) => limiter.get(key), 0);
-    else await refuseIfSpent(({ limiter, key }) => limiter.penalty(key), 1);
+    await (isRight ? refuseIfSpent() : countWrong());
     return isRight;
   };
 }
