@@ -11,7 +11,7 @@ import type { Office } from "../callers";
 import { orderFor } from "../orders";
 import { todayIn } from "../zones";
 import { checkOwnCompany } from "./agencies";
-import { cancelShiftsAfter } from "./shift-plan";
+import { cancelUncovered, changingPlan } from "./shift-plan";
 import { workerOf } from "./users";
 
 export async function createOrder({ db }: Context, office: Office, input: OrderInput) {
@@ -26,14 +26,17 @@ export async function createOrder({ db }: Context, office: Office, input: OrderI
   return orderFor(db, office, id);
 }
 
-export async function changeOrder({ db }: Context, office: Office, id: string, change: OrderChange) {
-  const order = { ...(await orderFor(db, office, id)), ...change };
-  checkDateOrder(order.startDate, order.endDate, "endDate");
-  await db
-    .update(orders)
-    .set({ ...change, id })
-    .where(eq(orders.id, id));
-  return order;
+export function changeOrder(ctx: Context, office: Office, id: string, change: OrderChange) {
+  return changingPlan(ctx, office, async (tx) => {
+    const order = { ...(await orderFor(tx, office, id)), ...change };
+    checkDateOrder(order.startDate, order.endDate, "endDate");
+    await tx
+      .update(orders)
+      .set({ ...change, id })
+      .where(eq(orders.id, id));
+    await cancelUncovered(ctx, tx, eq(orders.id, id));
+    return order;
+  });
 }
 
 function standing(office: Office, { status, endedOn }: AssignmentChange, endedBefore?: string | null) {
@@ -63,7 +66,7 @@ export async function createAssignment({ db }: Context, office: Office, input: A
 }
 
 export function changeAssignment(ctx: Context, office: Office, id: string, change: AssignmentChange) {
-  return ctx.db.transaction(async (tx) => {
+  return changingPlan(ctx, office, async (tx) => {
     const before = await assignmentFor(tx, office, id);
     await workerOf(tx, office, before.workerId);
     const after = standing(office, change, before.endedOn);
@@ -73,7 +76,7 @@ export function changeAssignment(ctx: Context, office: Office, id: string, chang
       .update(assignments)
       .set({ ...after, ...reopened, updatedAt })
       .where(eq(assignments.id, id));
-    if (after.endedOn) await cancelShiftsAfter(ctx, tx, id, after.endedOn);
+    await cancelUncovered(ctx, tx, eq(assignments.id, id));
     return assignmentFor(tx, office, id);
   });
 }

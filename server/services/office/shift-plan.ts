@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
-import { and, eq, gt, sql } from "drizzle-orm";
+import { and, eq, gt, sql, type SQL } from "drizzle-orm";
 import { chunks, groupBy } from "@shared/collections";
 import { found } from "@shared/errors";
 import { HOUR_MS, LIMITS } from "@shared/limits";
+import { covers } from "@shared/rules/assignments";
 import { placeShift } from "@shared/rules/shifts";
 import type { ShiftChange, ShiftInput } from "@shared/schemas/office";
 import type { Context } from "../../context";
@@ -155,13 +156,14 @@ export const changeShift = (ctx: Context, office: Office, id: string, change: Sh
 export const cancelShift = (ctx: Context, office: Office, id: string) =>
   changingPlan(ctx, office, async (tx) => storePlan(ctx, tx, { cancelled: [await rowOf(tx, office, id)] }));
 
-/** Shifts still to come that lie past an assignment's end would call the worker in for nothing. */
-export async function cancelShiftsAfter(ctx: Context, tx: Database, assignmentId: string, lastDate: string) {
-  const toCome = and(gt(shifts.workDate, lastDate), gt(shifts.startsAt, new Date().toISOString()));
-  await storePlan(ctx, tx, {
-    cancelled: await tx
-      .select()
-      .from(shifts)
-      .where(and(eq(shifts.assignmentId, assignmentId), toCome)),
-  });
+/** A shift still to come that its assignment no longer covers would call the worker in for nothing. */
+export async function cancelUncovered(ctx: Context, tx: Database, placements: SQL): Promise<void> {
+  const toCome = await tx
+    .select({ shift: shifts, terms: termsColumns })
+    .from(shifts)
+    .innerJoin(assignments, eq(assignments.id, shifts.assignmentId))
+    .innerJoin(orders, eq(orders.id, assignments.orderId))
+    .where(and(placements, gt(shifts.startsAt, new Date().toISOString())));
+  const cancelled = toCome.flatMap(({ shift, terms }) => (covers(terms, shift.workDate) ? [] : shift));
+  await storePlan(ctx, tx, { cancelled });
 }
