@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { sql, type SQLWrapper } from "drizzle-orm";
 import {
   bigint,
   date,
@@ -19,7 +19,9 @@ import { agencyId, userId } from "./accounts";
 import { clockTime, moment, primaryId, twoDecimals } from "./columns";
 import { assignmentId, reviewColumns } from "./orders";
 
-// Triggers refuse an overlap and any change to an approved entry: see drizzle/0001_entry_guards.sql.
+export const submittedMonth = (submission: SQLWrapper) => sql`left(${submission} ->> 'workDate', 7)`;
+
+// Triggers refuse an overlap and any change to an approved entry: see the migrations in drizzle/.
 export const timeEntries = pgTable(
   "time_entries",
   {
@@ -39,12 +41,17 @@ export const timeEntries = pgTable(
     ...reviewColumns(),
   },
   (t) => [
-    index("time_entries_by_worker").on(t.workerId, t.workDate, t.startTime),
+    // Status and hours let totals and filters read the index alone: a worker's rows lie far apart.
+    index("time_entries_by_worker").on(t.workerId, t.workDate, t.startTime, t.status, t.hours),
+    index("time_entries_by_assignment").on(t.assignmentId, t.workDate, t.startTime),
     index("time_entries_pending")
       .on(t.companyId, t.workerId, t.workDate)
       .where(sql`${t.status} = 'pending'`),
     index("time_entries_decided")
       .on(t.companyId, t.status, t.reviewedAt, t.id)
+      .where(sql`${t.reviewedAt} is not null`),
+    index("time_entries_decided_by_month")
+      .on(t.companyId, t.status, submittedMonth(t.submission), t.reviewedAt, t.id)
       .where(sql`${t.reviewedAt} is not null`),
   ],
 );

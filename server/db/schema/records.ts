@@ -50,6 +50,7 @@ export const expenses = pgTable(
   (t) => [
     index("expenses_by_worker").on(t.workerId, t.expenseDate, t.id),
     index("expenses_by_company").on(t.companyId, t.status, t.expenseDate, t.id),
+    index("expenses_by_company_date").on(t.companyId, t.expenseDate, t.id),
     index("expenses_by_agency").on(t.agencyId, t.expenseDate, t.id),
     index("expenses_by_media").on(t.mediaId),
   ],
