@@ -15,6 +15,8 @@ export type Connection = {
   close(): Promise<void>;
 };
 
+export const DRIZZLE_OPTIONS = { casing: "snake_case" } as const;
+
 /** What the column types and the overlap trigger rely on, whatever the database's own defaults are. */
 export const SESSION_SETTINGS = `
   set timezone = 'UTC';

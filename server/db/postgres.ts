@@ -4,7 +4,7 @@ import pg from "pg";
 import { failureCode, logFailure } from "../config/log";
 import { MIGRATIONS_DIR } from "../config/paths";
 import { StartError } from "../config/settings";
-import { SESSION_SETTINGS, type Connection } from "./connection";
+import { DRIZZLE_OPTIONS, SESSION_SETTINGS, type Connection } from "./connection";
 
 export async function connectPostgres(connectionString: string): Promise<Connection> {
   const pool = new pg.Pool({
@@ -18,7 +18,15 @@ export async function connectPostgres(connectionString: string): Promise<Connect
     },
   });
   pool.on("error", (error) => logFailure("idle database connection", error));
-  const db = drizzle(pool, { casing: "snake_case" });
+  const db = drizzle(pool, DRIZZLE_OPTIONS);
+
+  // Drizzle's own never gives back a connection that dies at "begin", so the pool would run dry.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    return drizzle(client, DRIZZLE_OPTIONS)
+      .transaction(work, config)
+      .finally(() => client.release());
+  };
 
   async function alone(work: () => Promise<void>) {
     const client = await pool.connect();

@@ -1,9 +1,22 @@
-import type { RequestHandler } from "express";
+import { gzipSync } from "node:zlib";
+import type { Request, RequestHandler, Response } from "express";
 import { parsed } from "@shared/schemas/fields";
 import type { Context } from "../context";
 import type { Route } from "../routes/route";
 import { guardFor } from "./access";
 import { readBody } from "./bodies";
+
+const GZIP_FROM_BYTES = 4096;
+
+// The quickest level already shrinks a list eightfold, in less time than handing it to a thread takes.
+const GZIP_OPTIONS = { level: 1, memLevel: 5, windowBits: 12 };
+
+function sendJson(request: Request, response: Response, value: unknown): void {
+  const json = JSON.stringify(value);
+  response.setHeader("Content-Type", "application/json; charset=utf-8");
+  if (json.length < GZIP_FROM_BYTES || !request.acceptsEncodings("gzip")) response.end(json);
+  else response.setHeader("Content-Encoding", "gzip").end(gzipSync(json, GZIP_OPTIONS));
+}
 
 /** Checks the caller, then the input, and only then runs the route. */
 export function dispatch(ctx: Context, route: Route): RequestHandler {
@@ -18,7 +31,7 @@ export function dispatch(ctx: Context, route: Route): RequestHandler {
 
     const result = await route.handle({ ctx, caller, params, query, body, request, response });
     if (response.headersSent) return;
-    if (route.reply) response.status(route.creates ? 201 : 200).json(result);
+    if (route.reply) sendJson(request, response.status(route.creates ? 201 : 200), result);
     else response.status(204).end();
   };
 }

@@ -19,25 +19,28 @@ export const termsColumns = {
   endDate: orders.endDate,
 };
 
+export const isOwnAssignment = and(
+  eq(assignments.id, sql.placeholder("assignmentId")),
+  eq(assignments.workerId, sql.placeholder("workerId")),
+);
+
 const selectOwnTerms = prepared((db) =>
   db
     .select(termsColumns)
     .from(assignments)
     .innerJoin(orders, eq(orders.id, assignments.orderId))
-    .where(
-      and(eq(assignments.id, sql.placeholder("id")), eq(assignments.workerId, sql.placeholder("workerId"))),
-    )
+    .where(isOwnAssignment)
     .prepare("select_own_terms"),
 );
 
-export const ownTerms = async (db: Database, worker: Worker, id: string) =>
-  (await selectOwnTerms(db).execute({ id, workerId: worker.id }))[0];
+export const ownTerms = async (db: Database, worker: Worker, assignmentId: string) =>
+  (await selectOwnTerms(db).execute({ assignmentId, workerId: worker.id }))[0];
 
 const lastEntry = sql<Assignment["lastEntry"]>`(
   select json_build_object('workDate', e.work_date, 'startTime', left(e.start_time::text, 5),
     'endTime', left(e.end_time::text, 5), 'breakMinutes', e.break_minutes)
   from ${timeEntries} e
-  where e.worker_id = ${assignments.workerId} and e.assignment_id = ${assignments.id} and e.status <> 'deleted'
+  where e.assignment_id = ${assignments.id} and e.status <> 'deleted'
   order by e.work_date desc, e.start_time desc limit 1)`;
 
 function selectAssignments(db: Database, caller: Caller) {

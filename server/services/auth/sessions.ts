@@ -1,10 +1,12 @@
 import { randomUUID } from "node:crypto";
+import DataLoader from "dataloader";
 import { and, eq, gt, ne, not, or, sql, type SQL } from "drizzle-orm";
 import { found, Refusal } from "@shared/errors";
 import { SIGN_IN_LIMITS } from "@shared/limits";
 import type { Tokens } from "@shared/schemas/auth";
 import type { Paging } from "@shared/schemas/fields";
 import type { Context } from "../../context";
+import { amongIds } from "../../db/conditions";
 import { prepared, type Database } from "../../db/connection";
 import { keyset, mapPage } from "../../db/keyset";
 import { agencies, refreshTokens, sessions, users } from "../../db/schema";
@@ -21,13 +23,15 @@ export const isAwaitingCode = (): SQL =>
 
 const { placeholder } = sql;
 
-// The share lock and the hash make a sign-in that races a password change end with the old password.
+// With the share lock, a sign-in that races a change of password or of two-factor either fails or is
+// among the sessions that the change ends.
 const insertSession = prepared((db) => {
   const opened = db.$with("opened", { id: sessions.id }).as(sql`
     insert into ${sessions} (id, user_id, device_name, awaits_code, last_refresh_hash, created_at, last_used_at)
     select ${placeholder("id")}, id, ${placeholder("deviceName")}, ${placeholder("awaitsCode")},
       ${placeholder("hash")}, ${placeholder("now")}, ${placeholder("now")}
-    from ${users} where id = ${placeholder("userId")} and password_hash = ${placeholder("passwordHash")} for share
+    from ${users} where id = ${placeholder("userId")} and password_hash = ${placeholder("passwordHash")}
+      and two_factor_method = ${placeholder("twoFactorMethod")} for share
     returning id`);
   const issued = db.$with("issued", {}).as(sql`
     insert into ${refreshTokens} (hash, session_id, issued_at)
@@ -37,7 +41,13 @@ const insertSession = prepared((db) => {
 
 export async function openSession(
   ctx: Context,
-  session: { userId: string; passwordHash: string | null; deviceName: string | null; awaitsCode: boolean },
+  session: {
+    userId: string;
+    passwordHash: string | null;
+    twoFactorMethod: string;
+    deviceName: string | null;
+    awaitsCode: boolean;
+  },
 ): Promise<Tokens> {
   const [id, refreshToken] = [randomUUID(), randomToken()];
   const values = { ...session, id, hash: tokenHash(refreshToken), now: new Date().toISOString() };
@@ -46,9 +56,14 @@ export async function openSession(
   return { accessToken: await ctx.keyring.accessToken(id), refreshToken };
 }
 
-const selectSession = prepared((db) =>
-  db
+/**
+ * Calls that arrive in one turn of the event loop share a query. Nothing is remembered, and the query
+ * starts after each of them arrived, so an ended session is refused at its very next call.
+ */
+const sessionLoader = prepared((db) => {
+  const selectSessions = db
     .select({
+      sessionId: sessions.id,
       id: users.id,
       agencyId: users.agencyId,
       companyId: users.customerCompanyId,
@@ -61,16 +76,23 @@ const selectSession = prepared((db) =>
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .innerJoin(agencies, eq(agencies.id, users.agencyId))
-    .where(eq(sessions.id, placeholder("sessionId")))
-    .prepare("select_session"),
-);
+    .where(amongIds(sessions.id, placeholder("ids")))
+    .prepare("select_sessions");
+  return new DataLoader(
+    async (ids: readonly string[]) => {
+      const byId = new Map((await selectSessions.execute({ ids })).map((row) => [row.sessionId, row]));
+      return ids.map((id) => byId.get(id));
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  );
+});
 
 async function liveSession(
   db: Database,
   sessionId: string | undefined,
   stage: "awaitingCode" | "full",
 ): Promise<Member> {
-  const [row] = sessionId ? await selectSession(db).execute({ sessionId }) : [];
+  const row = sessionId && (await sessionLoader(db).load(sessionId));
   if (!row || !sessionId) throw new Refusal("session_expired");
   const { id, agencyId, companyId, timeZone, defaultCurrency, awaitsCode } = row;
   if (!row.active) throw new Refusal("account_inactive");

@@ -5,16 +5,21 @@ import { valuesOf } from "@shared/rules/hours";
 import { amongIds, jsonParameter } from "../../db/conditions";
 import { prepared, type Database } from "../../db/connection";
 import { assignments, entryEvents, orders, timeEntries } from "../../db/schema";
-import { termsColumns } from "../assignments";
+import { isOwnAssignment, termsColumns } from "../assignments";
 
 const { placeholder } = sql;
 
-/** The entry with this id, whoever owns it, and the worker's entries that could overlap the date. */
+/**
+ * The worker's assignment, beside the entry with this id, whoever owns it, and the worker's entries that
+ * could overlap the date. No row means that the assignment is not the worker's.
+ */
 export const selectAround = prepared((db) =>
   db
-    .select()
-    .from(timeEntries)
-    .where(
+    .select({ entry: timeEntries, assignment: termsColumns })
+    .from(assignments)
+    .innerJoin(orders, eq(orders.id, assignments.orderId))
+    .leftJoin(
+      timeEntries,
       or(
         eq(timeEntries.id, placeholder("id")),
         and(
@@ -23,6 +28,7 @@ export const selectAround = prepared((db) =>
         ),
       ),
     )
+    .where(isOwnAssignment)
     .prepare("select_entries_around"),
 );
 
@@ -67,12 +73,15 @@ const writeChanges = prepared((db) => {
  */
 export async function storeChanges(db: Database, changes: readonly EntryChange[]): Promise<Set<string>> {
   if (!changes.length) return new Set();
-  const rows = changes.map(({ entry, action, replaces }) => ({
-    ...entry,
-    action,
-    replaces,
-    values: valuesOf(entry),
-  }));
+  // In id order, as decisions lock them, so that two bulk requests queue instead of deadlocking.
+  const rows = changes
+    .toSorted((a, b) => (a.entry.id < b.entry.id ? -1 : 1))
+    .map(({ entry, action, replaces }) => ({
+      ...entry,
+      action,
+      replaces,
+      values: valuesOf(entry),
+    }));
   const written = await writeChanges(db).execute({ changes: JSON.stringify(rows) });
   return new Set(written.map((row) => row.id));
 }

@@ -15,6 +15,7 @@ import {
   expenses,
   orders,
   shifts,
+  submittedMonth,
   timeEntries,
   users,
 } from "../../db/schema";
@@ -97,7 +98,7 @@ export async function listForReview(
     .innerJoin(users, eq(users.id, workerId));
   const wanted = and(
     ownCompany(customer),
-    month ? sql`to_char(${submittedDate}, 'YYYY-MM') = ${month}` : undefined,
+    month ? eq(submittedMonth(timeEntries.submission), month) : undefined,
     worker
       ? and(
           eq(users.agencyId, customer.agencyId),

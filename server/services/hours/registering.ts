@@ -12,7 +12,6 @@ import type { Seen } from "@shared/schemas/fields";
 import type { entryInput, TimeEntry } from "@shared/schemas/hours";
 import { failureCode } from "../../config/log";
 import type { Context } from "../../context";
-import { ownTerms } from "../assignments";
 import type { Worker } from "../callers";
 import { zoneOf } from "../zones";
 import { selectAround, selectOwn, storeChanges } from "./entry-store";
@@ -46,11 +45,11 @@ export function saveEntry(
   now = new Date(),
 ) {
   const { updatedAt: seen, ...values } = input;
+  const { assignmentId, workDate } = values;
   return carryOut<TimeEntry>(ctx, async () => {
-    const [around, assignment] = await Promise.all([
-      selectAround(ctx.db).execute({ id, workerId: worker.id, workDate: values.workDate }),
-      ownTerms(ctx.db, worker, values.assignmentId),
-    ]);
+    const rows = await selectAround(ctx.db).execute({ id, workerId: worker.id, assignmentId, workDate });
+    const { assignment } = found(rows[0], "assignmentId");
+    const around = rows.flatMap((row) => row.entry ?? []);
     const stored = around.find((entry) => entry.id === id);
     const setting = { assignment, zone: zoneOf(worker.timeZone), now };
     const change = planSave({ id, workerId: worker.id, values, seen }, stored, around, setting);

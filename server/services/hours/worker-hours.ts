@@ -1,4 +1,5 @@
 import { and, between, desc, eq, getTableColumns, sql } from "drizzle-orm";
+import type { AnyPgColumn } from "drizzle-orm/pg-core";
 import { found } from "@shared/errors";
 import { datesOfMonth } from "@shared/rules/wall-clock";
 import type { Page } from "@shared/schemas/fields";
@@ -14,7 +15,9 @@ import type { Worker } from "../callers";
 const { actedOn, companyId, submission, ...shownColumns } = getTableColumns(timeEntries);
 
 /** For queries that also have `isUndeleted`. */
-export const entryColumns = { ...shownColumns, status: sql<EntryStatus>`${timeEntries.status}` };
+export const entryColumns = shownColumns as Omit<typeof shownColumns, "status"> & {
+  status: AnyPgColumn<{ data: EntryStatus; notNull: true }>;
+};
 
 export const isUndeleted = sql`${timeEntries.status} <> 'deleted'`;
 
@@ -65,24 +68,29 @@ export async function ownEntry({ db }: Context, worker: Worker, id: string): Pro
   return found((await db.select(entryColumns).from(timeEntries).where(own))[0]);
 }
 
-/** Every month that the worker has hours in, newest first. */
-export async function monthTotals({ db }: Context, worker: Worker): Promise<Page<MonthTotals>> {
-  const month = sql<string>`to_char(${timeEntries.workDate}, 'YYYY-MM')`;
+const selectMonthTotals = prepared((db) => {
+  const month = sql`date_trunc('month', ${timeEntries.workDate}::timestamp)`;
   const total = (status: EntryStatus) =>
     sql`coalesce(sum(${timeEntries.hours}) filter (where ${timeEntries.status} = ${status}), 0)`.mapWith(
       Number,
     );
-  const items = await db
+  return db
     .select({
-      month,
+      month: sql<string>`to_char(${month}, 'YYYY-MM')`,
       draft: total("draft"),
       pending: total("pending"),
       approved: total("approved"),
       rejected: total("rejected"),
     })
     .from(timeEntries)
-    .where(and(eq(timeEntries.workerId, worker.id), isUndeleted))
+    .where(and(eq(timeEntries.workerId, placeholder("workerId")), isUndeleted))
     .groupBy(month)
-    .orderBy(desc(month));
-  return { items, nextCursor: null };
-}
+    .orderBy(desc(month))
+    .prepare("select_month_totals");
+});
+
+/** Every month that the worker has hours in, newest first. */
+export const monthTotals = async ({ db }: Context, worker: Worker): Promise<Page<MonthTotals>> => ({
+  items: await selectMonthTotals(db).execute({ workerId: worker.id }),
+  nextCursor: null,
+});
