@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { afterEach, describe, expect, test, vi } from "vitest";
+import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 import { DAY_MS } from "@shared/limits";
 import { weekOf, weeksOfMonth } from "@shared/rules/calendar";
 import { datesOfMonth, daysAfter, monthOf, monthsAfter } from "@shared/rules/wall-clock";
@@ -8,18 +8,21 @@ import { anyDate, forAll } from "../support/rules";
 afterEach(() => void vi.unstubAllEnvs());
 
 describe.each(["UTC", "America/Los_Angeles", "Pacific/Auckland"])("on a device in %s", (deviceZone) => {
+  beforeEach(() => {
+    vi.stubEnv("TZ", deviceZone);
+    expect(Intl.DateTimeFormat().resolvedOptions().timeZone).toBe(deviceZone);
+  });
+
   test.each([
     ["2027-01-03", 53, "2026-12-28", "2027-01-03"],
     ["2027-01-04", 1, "2027-01-04", "2027-01-10"],
     ["2025-12-29", 1, "2025-12-29", "2026-01-04"],
     ["2026-03-29", 13, "2026-03-23", "2026-03-29"],
   ])("%s is in week %i, %s to %s", (date, number, monday, sunday) => {
-    vi.stubEnv("TZ", deviceZone);
     expect(weekOf(date)).toMatchObject({ number, monday, sunday });
   });
 
   test("every week starts on Monday, and is numbered by its Thursday's place in the year", () => {
-    vi.stubEnv("TZ", deviceZone);
     forAll(anyDate, (date) => {
       const { number, dates } = weekOf(date);
       const daysIntoYear = (Date.parse(dates[3]) - Date.parse(dates[3].slice(0, 4))) / DAY_MS;
