@@ -7,6 +7,10 @@ import type { Row } from "./table";
 // A spreadsheet may write a date with its midnight.
 const YEAR_FIRST = /^(\d{4})[-./](\d\d?)[-./](\d\d?)(?:[ T]0?0[:.]00(?:[:.]00)?)?$/;
 const YEAR_LAST = /^(\d\d?)[-./] ?(\d\d?)[-./] ?(\d{4}|\d\d)(?: 0?0[:.]00(?:[:.]00)?)?$/;
+const MONTH_NAMED = /^(\d\d?)[-. ]+([a-z]{3})[a-z]*[-. ]+(\d{4})$/;
+
+/** The first three letters of each month, in English and Danish. */
+const MONTHS = "jan feb mar apr may/maj jun jul aug sep oct/okt nov dec".split(" ");
 
 const ORDER_FIX =
   "Write dates as YYYY-MM-DD, or give the order: --date-order dmy or mdy (over HTTP, ?dateOrder=dmy)";
@@ -31,10 +35,20 @@ export function settleDateOrder(rows: readonly Row<"date">[]): DateOrder {
   return monthFirst ? "mdy" : "dmy";
 }
 
-export function readDate(cell: string, order: DateOrder): string | undefined {
+function partsOf(cell: string, order: DateOrder): (string | undefined)[] {
+  const [, day, name, year] = MONTH_NAMED.exec(cell.toLowerCase()) ?? [];
+  if (name) return [year, String(MONTHS.findIndex((names) => names.includes(name)) + 1), day];
   const [, first, second, last] = YEAR_LAST.exec(cell) ?? [];
-  const yearLast = order === "dmy" ? [last, second, first] : [last, first, second];
-  const [year, month, day] = YEAR_FIRST.exec(cell)?.slice(1) ?? yearLast;
+  return YEAR_FIRST.exec(cell)?.slice(1) ?? (order === "dmy" ? [last, second, first] : [last, first, second]);
+}
+
+export const whyNotDate = (cell: string) =>
+  /^\d{5}$/.test(cell)
+    ? `${cell} is a spreadsheet's count of days. Format the column as dates`
+    : `"${cell}" is not a date such as 2027-01-31`;
+
+export function readDate(cell: string, order: DateOrder): string | undefined {
+  const [year, month, day] = partsOf(cell, order);
   if (!year || !month || !day) return undefined;
   return isoDate.safeParse(`${year.padStart(4, "20")}-${month.padStart(2, "0")}-${day.padStart(2, "0")}`)
     .data;

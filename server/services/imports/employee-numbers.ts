@@ -7,7 +7,7 @@ export const EMPLOYEE_NUMBER_COLUMN = {
   headings: ["Medarbejdernummer", "Medarbejdernr", "Lønnummer", "Lønnr", "Employee no", "Employee ID"],
 };
 
-const withoutZeros = (number: string) => number.replace(/^0+(?=\d+$)/, "");
+const withoutZeros = (number: string) => (/^\d+$/.test(number) ? number.replace(/^0+(?=\d)/, "") : number);
 
 export type EmployeeNumbers = Awaited<ReturnType<typeof employeeNumbersOf>>;
 

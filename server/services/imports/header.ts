@@ -14,7 +14,7 @@ export type Header<Field extends string> = {
 
 const DELIMITERS = [";", ",", "\t", "|"];
 const LINES_SEARCHED = 50;
-const LONGEST_HEADER = 5000;
+const CHARACTERS_SEARCHED = 50_000;
 
 const plain = (heading: string) =>
   heading
@@ -24,13 +24,13 @@ const plain = (heading: string) =>
 
 function cellsOf(line: string, delimiter: string): string[] {
   try {
-    return parse(line.slice(0, LONGEST_HEADER), { delimiter, trim: true })[0] ?? [];
+    return parse(line, { delimiter, trim: true })[0] ?? [];
   } catch {
     return [];
   }
 }
 
-/** The header is the line, and the separator, under which most columns are recognised. */
+/** The header is the first line, and the separator, under which most of the needed columns are found. */
 export function findHeader<Field extends string>(text: string, columns: Columns<Field>): Header<Field> {
   const known = Object.keys(columns) as Field[];
   const fieldByHeading = new Map(
@@ -41,20 +41,15 @@ export function findHeader<Field extends string>(text: string, columns: Columns<
   const missingFrom = ({ fields }: Header<Field>) =>
     known.filter((field) => !columns[field].optional && !fields.includes(field));
 
-  const header = text
-    .split("\n", LINES_SEARCHED)
-    .flatMap((line, at) =>
-      DELIMITERS.map((delimiter) => {
-        const cells = cellsOf(line, delimiter);
-        return {
-          line: at + 1,
-          delimiter,
-          cells,
-          fields: cells.map((cell) => fieldByHeading.get(plain(cell))),
-        };
-      }),
-    )
-    .reduce((best, next) => (missingFrom(next).length < missingFrom(best).length ? next : best));
+  let header: Header<Field> = { line: 1, delimiter: ",", cells: [], fields: [] };
+  for (const [at, line] of text.slice(0, CHARACTERS_SEARCHED).split("\n", LINES_SEARCHED).entries()) {
+    for (const delimiter of DELIMITERS) {
+      const cells = cellsOf(line, delimiter);
+      const fields = cells.map((cell) => fieldByHeading.get(plain(cell)));
+      const candidate = { line: at + 1, delimiter, cells, fields };
+      if (missingFrom(candidate).length < missingFrom(header).length) header = candidate;
+    }
+  }
 
   const { line, cells, fields } = header;
   const problems = [

@@ -22,7 +22,7 @@ import {
   type ShiftRow,
 } from "../office/shift-plan";
 import { zoneOf } from "../zones";
-import { readClockTime, readDate, settleDateOrder } from "./dates";
+import { readClockTime, readDate, settleDateOrder, whyNotDate } from "./dates";
 import { EMPLOYEE_NUMBER_COLUMN, employeeNumbersOf } from "./employee-numbers";
 import type { Columns } from "./header";
 import { forEachInTurns, importFailure, type ImportJob } from "./job";
@@ -74,8 +74,7 @@ async function shiftReader(tx: Database, office: Office, rows: Row<Field>[], dat
       refuse("employeeNumber", objection ?? `No worker has the number ${employeeNumber}`);
     const orderId =
       orderIds.get(order.toLowerCase()) ?? refuse("order", `No order has the reference ${order}`);
-    const workDate =
-      readDate(date, dateOrder) ?? refuse("date", `"${date}" is not a date such as 2027-01-31`);
+    const workDate = readDate(date, dateOrder) ?? refuse("date", whyNotDate(date));
     const [startTime, endTime] = [timeIn("start"), timeIn("end")];
     if (site.length > LIMITS.nameLength) return refuse("site", `At most ${LIMITS.nameLength} characters`);
     if (!workerId || !orderId || !workDate || !startTime || !endTime) return undefined;

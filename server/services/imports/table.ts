@@ -14,7 +14,7 @@ export type Table<Field extends string> = {
   ignoredColumns: string[];
 };
 
-const BYTES_PER_TURN = 16 * 1024;
+const BYTES_PER_TURN = 4 * 1024;
 
 const BAD_QUOTES =
   'A quotation mark is out of place. Put the whole cell in quotes, and write "" for one inside it';
@@ -52,7 +52,8 @@ export async function readTable<Field extends string>(
   const unnamed = new Set<number>();
 
   function take(line: number, values: string[]) {
-    if (values.every((value) => !value) || headings.every((heading, at) => heading === values[at])) return;
+    const isBlank = values.every((value, at) => !value || (at < headings.length && !header.fields[at]));
+    if (isBlank || headings.every((heading, at) => heading === values[at])) return;
     if (rows.length + problems.length >= mostRows) {
       throw new Refusal("too_large", { message: `A file has at most ${mostRows} rows. Split it` });
     }
@@ -65,22 +66,24 @@ export async function readTable<Field extends string>(
     rows.push({ line, cells: cells as Record<Field, string> });
   }
 
-  let nextLine = header.line;
+  let linesRead = 0;
+  const nextLine = (): number => header.line + linesRead + parser.info.empty_lines;
   const parser = parse({
     delimiter: header.delimiter,
     record_delimiter: "\n",
     trim: true,
     relax_column_count: true,
+    skip_empty_lines: true,
     on_record(record: string[]) {
-      take(nextLine, record.map(tidy));
-      nextLine += 1 + lineBreaksIn(record);
+      take(nextLine(), record.map(tidy));
+      linesRead += 1 + lineBreaksIn(record);
       return null;
     },
   });
   const above = text.split("\n", header.line - 1).reduce((length, line) => length + line.length + 1, 0);
   await pipeline(inTurns(Buffer.from(text.slice(above))), parser.resume()).catch((error: unknown) => {
     throw error instanceof CsvError
-      ? importFailure([...problems, { line: nextLine, message: BAD_QUOTES }])
+      ? importFailure([...problems, { line: nextLine(), message: BAD_QUOTES }])
       : error;
   });
 

@@ -99,6 +99,7 @@ test("every bad row is named with its cause, and nothing is imported", async () 
     ["0099,KØL-3,2026-03-03,07:00,15:00,", "employeeNumber", "No worker"],
     ["0071,FRYS-1,2026-03-03,07:00,15:00,", "order", "No order"],
     ["0071,KØL-3,2026-02-30,07:00,15:00,", "date", "not a date"],
+    ["0071,KØL-3,46083,07:00,15:00,", "date", "Format the column as dates"],
     ["0071,KØL-3,2019-12-31,07:00,15:00,", "date", "outside"],
     ["0071,KØL-3,2026-03-03,0775,15:00,", "start", "not a time"],
     ["0071,KØL-3,2026-03-03,07:00", "end", "empty"],
@@ -148,11 +149,11 @@ test("a spreadsheet's spellings of times and dates are read, and doubtful ones a
   };
   expect(Object.keys(times).map(readClockTime)).toEqual(Object.values(times));
   expect(["7,50", "7.5", "07:00:30", "13:00 PM", "0.2916", "25"].filter(readClockTime)).toEqual([]);
-  const dates = ["2026/3/2", "2026-03-02 00:00:00", "02-03-2026 00:00"];
+  const dates = ["2026/3/2", "2026-03-02 00:00:00", "02-03-2026 00:00", "2-Mar-2026", "2. marts 2026"];
   expect(dates.map((date) => readDate(date, "dmy"))).toEqual(dates.map(() => "2026-03-02"));
-  expect(["46083", "2026-03-02 22:00", "2.3", "0000-01-01"].filter((date) => readDate(date, "dmy"))).toEqual(
-    [],
-  );
+  expect(
+    ["2 foo 2026", "2026-03-02 22:00", "2.3", "0000-01-01"].filter((date) => readDate(date, "dmy")),
+  ).toEqual([]);
 });
 
 test("a long plan is stored whole, and two imports of it at once double nothing", async () => {

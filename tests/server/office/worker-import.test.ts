@@ -83,7 +83,7 @@ test("every bad row is named by its line in the file, and nothing is imported", 
     HEADER.join(),
     '1,good,"Two\nLines",,',
     "2,,No Username,,",
-    "",
+    "  ",
     "3,c,Bad Details,not-an-address,call me",
     "1,d,Same Number,,",
     "4,TAKEN,Taken Name,,",
@@ -113,7 +113,8 @@ test.each([
   ["an empty file", "", "a column named employeeNumber or Medarbejdernummer"],
   ["a missing column", "Medarbejdernummer;Navn\n1;A", "a column named username or Brugernavn"],
   ["two columns that mean the same", "Lønnr;Brugernavn;Navn;Telefon;Mobil\n", '"Telefon" and "Mobil"'],
-  ["an unclosed quote", `${HEADER}\n1,a,A,,\n2,b,"B,,\n3,c,C,,\n`, "Line 3: A quotation mark"],
+  ["an unclosed quote", `${HEADER}\n1,a,A,,\n\n2,b,"B,,\n3,c,C,,\n`, "Line 4: A quotation mark"],
+  ["an endless line", `${HEADER}\n\n${",".repeat(1e6)}`, "Line 3: A line is at most"],
   ["a workbook", "PK\x03\x04\x14\0\x06\0", "Save a workbook as CSV"],
 ])("%s is refused with its cause", async (_name, content, cause) => {
   const reply = await imported(content);
@@ -121,8 +122,8 @@ test.each([
   expect(reply.body.error.message).toContain(cause);
 });
 
-test("columns that mean nothing here are reported", async () => {
-  const reply = await imported("Navn;Afdeling;Brugernavn;;Medarbejdernummer;\nA;Syd;a;x;1;\n");
+test("columns that mean nothing here are reported, and a row with nothing else is empty", async () => {
+  const reply = await imported("Navn;Afdeling;Brugernavn;;Medarbejdernummer;\nA;Syd;a;x;1;\n;Nord;;;;\n");
   expect(reply.body).toMatchObject({
     created: [{ fullName: "A" }],
     ignoredColumns: ["Afdeling", "column 4"],
