@@ -1,5 +1,5 @@
 import { and, eq, isNotNull, sql } from "drizzle-orm";
-import { chunks } from "@shared/collections";
+import { chunks, groupBy } from "@shared/collections";
 import { isRefusal, orRefusal, type RowProblem } from "@shared/errors";
 import { LIMITS } from "@shared/limits";
 import { covers } from "@shared/rules/assignments";
@@ -17,7 +17,6 @@ import {
   planShift,
   selectPlacements,
   storePlan,
-  type Placement,
   type PlanChanges,
   type ShiftRow,
 } from "../office/shift-plan";
@@ -39,10 +38,6 @@ const COLUMNS: Columns<Field> = {
   site: { headings: ["Sted", "Arbejdssted", "Location"], optional: true },
 };
 
-function addTo<Item>(groups: Map<string, Item[]>, key: string, item: Item): void {
-  if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-}
-
 /** Looks up all that the rows refer to, and gives the function that turns one into a shift. */
 async function shiftReader(tx: Database, office: Office, rows: Row<Field>[], dateOrder: DateOrder) {
   const numbers = await employeeNumbersOf(tx, office);
@@ -52,13 +47,11 @@ async function shiftReader(tx: Database, office: Office, rows: Row<Field>[], dat
     .where(and(eq(orders.agencyId, office.agencyId), isNotNull(orders.reference)));
   const orderIds = new Map(references.map(({ id, reference }) => [reference?.toLowerCase(), id]));
   const workerIds = new Set(rows.flatMap(({ cells }) => numbers.workerId(cells.employeeNumber) ?? []));
-  const placements = new Map<string, Placement[]>();
   // A worker can be put on an order again, and then a date belongs to the assignment that ended first.
   const inOrderOfEnding = await selectPlacements(tx)
     .where(amongIds(assignments.workerId, [...workerIds]))
     .orderBy(assignments.endedOn);
-  for (const placement of inOrderOfEnding)
-    addTo(placements, placement.workerId + placement.orderId, placement);
+  const placements = groupBy(inOrderOfEnding, ({ workerId, orderId }) => workerId + orderId);
   const zone = zoneOf(office.timeZone);
 
   return ({ line, cells }: Row<Field>, problems: RowProblem[]): ShiftRow | undefined => {
@@ -104,7 +97,7 @@ async function readDays(
   dateOrder: DateOrder,
 ) {
   const read = await shiftReader(tx, office, rows, dateOrder);
-  const days = new Map<string, ShiftRow[]>();
+  const listed: ShiftRow[] = [];
   const lineByStart = new Map<string, number>();
   await forEachInTurns(rows, (row) => {
     const shift = read(row, problems);
@@ -113,10 +106,10 @@ async function readDays(
     if (earlier)
       return void problems.push({ line: row.line, field: "start", message: `Repeats line ${earlier}` });
     lineByStart.set(dayOf(shift) + shift.startsAt, row.line);
-    addTo(days, dayOf(shift), shift);
+    listed.push(shift);
   });
   if (problems.length) throw importFailure(problems);
-  return [...days.values()];
+  return [...groupBy(listed, dayOf).values()];
 }
 
 async function storedOn(tx: Database, wanted: ShiftRow[]): Promise<Map<string, ShiftRow[]>> {
@@ -129,9 +122,7 @@ async function storedOn(tx: Database, wanted: ShiftRow[]): Promise<Map<string, S
         select * from json_to_recordset(${jsonParameter(days)}) as ("workerId" uuid, "orderId" uuid, "workDate" date))`,
     )
     .orderBy(shifts.startsAt);
-  const stored = new Map<string, ShiftRow[]>();
-  for (const row of rows) addTo(stored, dayOf(row), row);
-  return stored;
+  return groupBy(rows, dayOf);
 }
 
 /** A shift that the file moves keeps its id, and with it any attendance report. */

@@ -31,7 +31,7 @@ const placementColumns = {
 export const selectPlacements = (db: Database) =>
   db.select(placementColumns).from(assignments).innerJoin(orders, eq(orders.id, assignments.orderId));
 
-export type Placement = Awaited<ReturnType<typeof selectPlacements>>[number];
+type Placement = Awaited<ReturnType<typeof selectPlacements>>[number];
 
 export function planShift(
   office: Office,
