@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { and, eq, exists, notExists, or, sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { fileTypeFromBuffer } from "file-type";
-import { found, isRefusal, Refusal } from "@shared/errors";
+import { found, isRefusal } from "@shared/errors";
 import { checkedFileType, FILE_EXTENSIONS, MEDIA_PATH } from "@shared/rules/documents";
 import { id as idSchema } from "@shared/schemas/fields";
 import type { FileType } from "@shared/vocabulary";
@@ -10,9 +10,8 @@ import type { Context } from "../context";
 import type { Database } from "../db/connection";
 import { assignments, documents, expenses, media, payslips } from "../db/schema";
 import { scopeOf, type Caller, type Worker } from "./callers";
+import { withoutMetadata } from "./photos";
 import { writingFor } from "./privacy/unerased";
-
-const MOST_PIXELS = 52_000_000;
 
 export const mediaUrl = (mediaId: PgColumn) => sql<string>`${MEDIA_PATH} || ${mediaId}`;
 
@@ -21,24 +20,10 @@ export async function typeOfContent(bytes: Buffer): Promise<FileType> {
   return checkedFileType(detected?.mime, bytes.length);
 }
 
-/** Encoding a photo anew drops its metadata, such as where it was taken. It is turned upright first. */
-async function withoutMetadata(bytes: Buffer, type: FileType): Promise<Buffer> {
-  if (type === "application/pdf") return bytes;
-  const { default: sharp } = await import("sharp");
-  sharp.cache(false);
-  const image = sharp(bytes, { limitInputPixels: MOST_PIXELS, failOn: "error" }).autoOrient();
-  return (type === "image/png" ? image.png() : image.jpeg({ quality: 90, optimiseCoding: false }))
-    .toBuffer()
-    .catch(() => {
-      const message = `The picture is damaged or has over ${MOST_PIXELS / 1e6} megapixels`;
-      throw new Refusal("unsupported_type", { field: "file", message });
-    });
-}
-
 export async function storeUpload(ctx: Context, owner: { id: string; agencyId: string }, bytes: Buffer) {
   const type = await typeOfContent(bytes);
   const file = { id: randomUUID(), agencyId: owner.agencyId };
-  await ctx.files.write(file, await withoutMetadata(bytes, type));
+  await ctx.files.write(file, type === "application/pdf" ? bytes : await withoutMetadata(bytes, type));
   const record = { ...file, ownerId: owner.id, type, uploadedAt: new Date().toISOString() };
   try {
     await writingFor(ctx.db, owner, (tx) => tx.insert(media).values(record));

@@ -114,6 +114,17 @@ test.each(["jpeg", "png"])("a %s photo loses its metadata and is stored upright"
   expect(bytes.includes("Karen Blix")).toBe(false);
 });
 
+test("a photo over 4,000 pixels long is scaled down to that, and a damaged one before it does no harm", async () => {
+  const { worker } = await createPlacement(server.url);
+  const large = await picture(8000, 400).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+  const [damaged, url] = await Promise.all([
+    worker.post("/media", fileForm(large.subarray(0, 900), "a")),
+    upload(worker, large),
+  ]);
+  expect(damaged.status).toBe(415);
+  expect(await sharp((await worker.get(url)).bytes).metadata()).toMatchObject({ width: 200, height: 4000 });
+});
+
 test("a file is read by those who may see its record, and by nobody else", async () => {
   const { office, worker, customer, assignment, abroad, strangers } = await createNeighbours(server.url);
   const files = [
