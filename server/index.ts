@@ -2,7 +2,7 @@ import { once } from "node:events";
 import type { AddressInfo } from "node:net";
 import { promisify } from "node:util";
 import { SECOND_MS } from "@shared/limits";
-import { buildApp } from "./app";
+import { buildApp, serverFor } from "./app";
 import { failureCode } from "./config/log";
 import { StartError, type Settings } from "./config/settings";
 import type { Context } from "./context";
@@ -43,7 +43,7 @@ export async function listen(
   settings: Settings,
 ): Promise<{ url: string; close(): Promise<void> }> {
   const { HOST, PORT } = settings;
-  const server = buildApp(ctx, settings).listen(PORT, HOST);
+  const server = serverFor(buildApp(ctx, settings)).listen(PORT, HOST);
   // Longer than a proxy's usual 60 s, so that it never reuses a connection that is being closed.
   server.keepAliveTimeout = 65 * SECOND_MS;
   await once(server, "listening").catch((error: unknown) => {
