@@ -16,9 +16,10 @@ const DUPLICATES: Record<string, [field: string, message: string]> = {
 };
 
 // A lost connection, a deadlock or a database that is starting: trying again helps.
-const PASSING_CODE = /^(08|40|57|53|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)/;
-// pg gives these no code.
-const PASSING_MESSAGE = /^(Connection terminated|Client has encountered a connection error|timeout exceeded)/;
+const PASSING_CODE = /^(08|40|57|53|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/;
+// pg gives its own failures no code, and a Unix socket that is gone has the code of a missing file.
+const PASSING_MESSAGE =
+  /^(connect |Connection terminated|Client has encountered a connection|timeout exceeded)/;
 
 const isPassing = (error: unknown): boolean =>
   error instanceof Error &&

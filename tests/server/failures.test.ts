@@ -48,6 +48,8 @@ test.each([
   ["Client has encountered a connection error and is not queryable", undefined, "unavailable"],
   ["timeout exceeded when trying to connect", undefined, "unavailable"],
   ["the database system is starting up", "57P03", "unavailable"],
+  ["connect ENOENT /run/postgresql/.s.PGSQL.5432", "ENOENT", "unavailable"],
+  ["ENOENT: no such file or directory", "ENOENT", "server_error"],
   ["getaddrinfo failed", "EAI_AGAIN", "unavailable"],
   ["could not extend file", "53100", "storage_full"],
   ["violates foreign key constraint", "23503", "not_found"],

@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { setTimeout as pause } from "node:timers/promises";
 import { HOUR_MS } from "@shared/limits";
 
 export const hoursFromNow = (hours) => new Date(Date.now() + hours * HOUR_MS).toISOString();
@@ -27,3 +28,9 @@ export async function bindDevice(user, choices = {}) {
 /** The queue goes by the database's clock, so time passes for it by bringing every job forward. */
 export const passQueueTime = (sql, interval) =>
   sql("update pgboss.job set start_after = start_after - $1::interval where state < 'active'", [interval]);
+
+/** Waits until running servers have done every job that is due. */
+export async function queueSettles(sql) {
+  while ((await sql("select from pgboss.job where state <= 'active' and start_after <= now()")).length)
+    await pause(50);
+}
