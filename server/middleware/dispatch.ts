@@ -8,14 +8,12 @@ import { readBody } from "./bodies";
 
 const GZIP_FROM_BYTES = 4096;
 
-// The quickest level already shrinks a list eightfold, in less time than handing it to a thread takes.
-const GZIP_OPTIONS = { level: 1, memLevel: 5, windowBits: 12 };
-
+/** The quickest level shrinks a month sevenfold. It runs here, since Node's threads may be busy hashing. */
 function sendJson(request: Request, response: Response, value: unknown): void {
   const json = JSON.stringify(value);
   response.setHeader("Content-Type", "application/json; charset=utf-8");
   if (json.length < GZIP_FROM_BYTES || !request.acceptsEncodings("gzip")) response.end(json);
-  else response.setHeader("Content-Encoding", "gzip").end(gzipSync(json, GZIP_OPTIONS));
+  else response.setHeader("Content-Encoding", "gzip").end(gzipSync(json, { level: 1 }));
 }
 
 /** Checks the caller, then the input, and only then runs the route. */

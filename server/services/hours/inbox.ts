@@ -71,8 +71,9 @@ async function forReview(db: Database, customer: Customer, ids: string[]): Promi
   return ids.flatMap((id) => {
     const row = byId.get(id);
     if (!row) return [];
-    const { workerName, orderTitle, reviewerName } = row;
-    return { ...customerView(row, { ...row, zone }), workerName, orderTitle, reviewerName };
+    const { workerName, orderTitle, reviewerName, nearbyShifts, assignmentHasShifts, nearbyEntries } = row;
+    const view = customerView(row, { zone, nearbyShifts, assignmentHasShifts, nearbyEntries });
+    return { workerName, orderTitle, reviewerName, ...view };
   });
 }
 
