@@ -2,6 +2,7 @@ import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
 import { ERRORS, isRefusal, Refusal, type ErrorCode, type RefusalDetails } from "@shared/errors";
 import type { Tokens } from "@shared/schemas/auth";
 import { Unanswered, type SessionLink } from "./api";
+import { reportEnd } from "./session-end";
 
 export type Line = {
   origin: string;
@@ -29,8 +30,9 @@ function failureOf(response: AxiosResponse): Refusal | Unanswered {
   return isVerdict ? new Refusal(code, { ...details, status: response.status }) : new Unanswered("failed");
 }
 
-// A Wi-Fi sign-in page answers 200 to everything.
-const isOurs = ({ headers }: AxiosResponse) => !String(headers["content-type"]).startsWith("text/html");
+// A Wi-Fi sign-in page answers 200 to everything, and a draft must not pass for saved on its word.
+const isOurs = ({ status, headers, data }: AxiosResponse) =>
+  status === 204 || (typeof data === "object" && !String(headers["content-type"]).startsWith("text/html"));
 
 /** Sends calls with the session's token, and renews the token when it has expired. */
 export function openTransport(line: Line, link?: SessionLink) {
@@ -87,8 +89,7 @@ export function openTransport(line: Line, link?: SessionLink) {
     try {
       return await sendRenewing(config);
     } catch (error) {
-      if (isRefusal(error) && (error.code === "session_expired" || error.code === "account_inactive"))
-        link?.onEnd?.(error.code);
+      reportEnd(link, error);
       throw error;
     }
   };

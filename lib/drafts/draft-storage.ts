@@ -64,7 +64,7 @@ export function draftStorage(storage: KeyValueStorage, scope: string) {
     async readAll(): Promise<{ records: StoredRecord[]; damagedKeys: string[] }> {
       const [records, damagedKeys]: [StoredRecord[], string[]] = [[], []];
       for (const key of (await storage.getAllKeys()).filter((name) => name.startsWith(prefix))) {
-        const record = readRecord((await storage.getItem(key)) ?? "");
+        const record = readRecord((await storage.getItem(key).catch(() => null)) ?? "");
         if (record) records.push(record);
         else damagedKeys.push(key);
       }

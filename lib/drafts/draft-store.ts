@@ -2,7 +2,8 @@ import { createStore } from "zustand/vanilla";
 import { isRefusal, Refusal } from "@shared/errors";
 import { isEditable } from "@shared/rules/entry-states";
 import { sameValues } from "@shared/rules/hours";
-import { entryRecord, type EntryValues, type TimeEntry } from "@shared/schemas/hours";
+import { parsed } from "@shared/schemas/fields";
+import { entryRecord, entryValues, type EntryValues, type TimeEntry } from "@shared/schemas/hours";
 import type { Api } from "../api/api";
 import { oneAtATime } from "../turns";
 import { draftStorage, type KeyValueStorage, type LocalDraft, type Loss } from "./draft-storage";
@@ -23,6 +24,8 @@ export type DraftSetting = {
   onNews(news: DraftNews): void;
 };
 
+type Outcome = TimeEntry | Refusal | undefined;
+
 export type DraftStore = ReturnType<typeof createDraftStore>;
 
 /** A verdict on the entry itself. An ended session or a throttle says nothing about it. */
@@ -38,6 +41,7 @@ export function createDraftStore({ storage, scope, api, onServerEntry, onNews }:
   const [onDisk, onLine] = [oneAtATime(), oneAtATime()];
   // The version that each of our own saves led to, so that an open form never conflicts with them.
   const successors = new Map<string, string>();
+  const lastOutcomes = new Map<string, Outcome>();
 
   function latestOwnVersion(id: string, seen: string | null): string | null {
     const successor = successors.get(`${id} ${seen}`);
@@ -66,9 +70,9 @@ export function createDraftStore({ storage, scope, api, onServerEntry, onNews }:
         unacknowledged: null,
       };
       const isUnknownToServer = base.seen === null && !base.unacknowledged;
-      return isDeleted && isUnknownToServer
-        ? undefined
-        : { ...base, sequence, values, isDeleted, problem: null };
+      if (isDeleted && isUnknownToServer) return undefined;
+      // What is stored must open again after a restart.
+      return { ...base, sequence, values: parsed(entryValues, values), isDeleted, problem: null };
     });
 
   /** The loss is stored before the draft goes, and in the same turn, so that no edit slips between. */
@@ -103,7 +107,7 @@ export function createDraftStore({ storage, scope, api, onServerEntry, onNews }:
   }
 
   /** Sends until the server has the draft's newest values, or has said why it will not. */
-  async function push(id: string): Promise<TimeEntry | Refusal | undefined> {
+  async function push(id: string): Promise<Outcome> {
     const draft = await change(
       id,
       (held) =>
@@ -135,6 +139,20 @@ export function createDraftStore({ storage, scope, api, onServerEntry, onNews }:
     return left?.problem ? outcome : push(id);
   }
 
+  /** A sync that was ahead in the line may have sent the draft already, and its outcome then stands. */
+  async function settle(id: string): Promise<Outcome> {
+    if (state.getState().drafts.some((draft) => draft.id === id)) lastOutcomes.set(id, await push(id));
+    return lastOutcomes.get(id);
+  }
+
+  /** A draft can be refused for a place that a later one gives up, so it goes again while others get through. */
+  async function settleAll(): Promise<void> {
+    const { drafts } = state.getState();
+    for (const { id } of drafts) await settle(id);
+    const left = state.getState().drafts.length;
+    if (left > 0 && left < drafts.length) await settleAll();
+  }
+
   return {
     state,
     latestOwnVersion,
@@ -159,23 +177,28 @@ export function createDraftStore({ storage, scope, api, onServerEntry, onNews }:
     /** Stops at the first call without an answer. Refused drafts are tried again, as their cause may be gone. */
     sync: () =>
       onLine(async () => {
-        for (const { id, problem, values } of state.getState().drafts) {
-          const outcome = await push(id);
-          if (isRefusal(outcome) && !serverWon(outcome) && !problem)
-            onNews({ kind: "refused", id, workDate: values.workDate });
-        }
+        const refused = () => state.getState().drafts.filter(({ problem }) => problem);
+        const known = new Set(refused().map(({ id }) => id));
+        await settleAll().finally(() => {
+          for (const { id, values } of refused())
+            if (!known.has(id)) onNews({ kind: "refused", id, workDate: values.workDate });
+        });
       }),
 
-    /** Saves, syncs and submits. If it fails on the way, the values are still there as a draft. */
-    submit: (edit: Edit) =>
-      onLine(async (): Promise<TimeEntry> => {
-        await record(edit, false);
-        const stored = await push(edit.id);
+    /** Saves at once, then syncs and submits. If it fails on the way, the values are still there as a draft. */
+    async submit(edit: Edit): Promise<TimeEntry> {
+      const seen = (await record(edit, false))?.seen ?? "";
+      return onLine(async () => {
+        const stored = await settle(edit.id);
         if (!stored || isRefusal(stored)) throw stored ?? new Refusal("stale");
+        // A retry must not wipe out a rejection that the worker has yet to read.
+        if (stored.status === "rejected" && (stored.reviewedAt ?? "") > seen)
+          throw new Refusal("stale", { current: stored });
         const entry = isEditable(stored.status) ? await api.submitEntry(stored) : stored;
         onServerEntry(entry.id, entry);
         return entry;
-      }),
+      });
+    },
 
     dismissLoss: (loss: Loss) =>
       onDisk(async () => {
