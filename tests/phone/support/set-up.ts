@@ -1,0 +1,56 @@
+import { beforeEach, jest } from "@jest/globals";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { configure } from "@testing-library/react-native";
+import { resetPhone } from "./phone";
+
+const mockLibrary = (name) => jest.requireActual("./libraries")[name];
+const mockSize = (height) => () => ({ x: 0, y: 0, width: 400, height });
+
+jest.mock("@/lib/api/backend", () => ({
+  connect: (link) => jest.requireActual("./phone").phone.server.connect(link),
+}));
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () => mockLibrary("netInfo"));
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: mockSize(900),
+  measureFirstChildLayout: mockSize(900),
+  measureItemLayout: mockSize(100),
+}));
+jest.mock("expo-camera", () => mockLibrary("camera"));
+jest.mock("expo-constants", () => ({
+  expoConfig: { extra: { serverOrigin: "https://hours.example.test" } },
+}));
+jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-file-system", () => mockLibrary("fileSystem"));
+jest.mock("expo-haptics", () => ({
+  notificationAsync: jest.fn(async () => undefined),
+  NotificationFeedbackType: { Success: "success" },
+}));
+jest.mock("expo-image-manipulator", () => mockLibrary("imageManipulator"));
+jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock("expo-linking", () => ({ openSettings: jest.fn(async () => undefined), openURL: jest.fn() }));
+jest.mock("expo-local-authentication", () => mockLibrary("localAuthentication"));
+jest.mock("expo-localization", () => ({ getLocales: () => [{ languageCode: "en" }] }));
+jest.mock("expo-notifications", () => mockLibrary("notifications"));
+jest.mock("expo-secure-store", () => mockLibrary("secureStore"));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => undefined) }));
+jest.mock("react-native-pdf", () => mockLibrary("PdfView"));
+jest.mock("react-native-reanimated", () => jest.requireActual("react-native-reanimated/mock"));
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  resetPhone();
+  await AsyncStorage.clear();
+});
