@@ -7,10 +7,10 @@ import { MINUTE_MS } from "@shared/limits";
 import { createPlacement, entryValues, PASSWORD } from "../support/agency";
 import { lineTo } from "../support/backends";
 import { stillClock } from "../support/still-clock";
-import { startTestServer } from "../support/test-server";
+import { startServerInJune } from "../support/server-in-june";
 
 let server;
-beforeAll(async () => (server = await startTestServer()));
+beforeAll(async () => (server = await startServerInJune()));
 afterAll(() => server.stop());
 const wait = stillClock();
 

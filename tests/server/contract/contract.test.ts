@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { fakeBackend, realBackend, staffed } from "../../support/backends";
 import { stillClock } from "../../support/still-clock";
-import { startTestServer } from "../../support/test-server";
+import { startServerInJune } from "../../support/server-in-june";
 import { hoursContract } from "./hours";
 import { plainContract } from "./plain";
 import { withCheckedReplies } from "./replies";
@@ -10,7 +10,7 @@ import { signInContract } from "./sign-in";
 const texts = [];
 let server;
 beforeAll(
-  async () => (server = await startTestServer({}, { sms: async (_to, text) => void texts.push(text) })),
+  async () => (server = await startServerInJune({}, { sms: async (_to, text) => void texts.push(text) })),
 );
 afterAll(() => server.stop());
 

@@ -3,7 +3,7 @@ import { MINUTE_MS } from "@shared/limits";
 import { daysAfter } from "@shared/rules/wall-clock";
 import { realBackend, staffed } from "../../support/backends";
 import { stopClockAt } from "../../support/clock";
-import { startTestServer } from "../../support/test-server";
+import { startServerInJune } from "../../support/server-in-june";
 import { createLedger } from "./ledger";
 import { createApprover, createPhone } from "./people";
 import { createWorld, ignoreExpected } from "./world";
@@ -18,7 +18,7 @@ const EVENTS = [
 ];
 
 let server;
-beforeAll(async () => (server = await startTestServer()));
+beforeAll(async () => (server = await startServerInJune()));
 afterAll(() => server.stop());
 
 test("two phones and two approvers on a bad line lose, double and slip past nothing", async ({
