@@ -1,4 +1,4 @@
-import { rm } from "node:fs/promises";
+import { chmod, rm } from "node:fs/promises";
 import { build } from "esbuild";
 
 export async function buildServer(outdir = "dist/server") {
@@ -15,4 +15,5 @@ export async function buildServer(outdir = "dist/server") {
     format: "esm",
     target: "node20",
   });
+  await chmod(`${outdir}/cli.mjs`, 0o755);
 }
