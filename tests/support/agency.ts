@@ -18,12 +18,14 @@ export const entryValues = (assignmentId, values = {}) => ({
 export const seen = ({ id, updatedAt }) => ({ id, updatedAt });
 
 /** A new agency, set up through the back-office routes alone. */
-export async function createAgency(origin, fields = {}) {
-  const agency = await httpClient(origin, KEYS.OPERATOR_KEY).must.post("/office/agencies", {
-    companyCode: `T${unique()}`,
-    name: "Test Vikar",
-    ...fields,
-  });
+export async function createAgency(origin, fields = {}, existing) {
+  const agency =
+    existing ??
+    (await httpClient(origin, KEYS.OPERATOR_KEY).must.post("/office/agencies", {
+      companyCode: `T${unique()}`,
+      name: "Test Vikar",
+      ...fields,
+    }));
   const office = httpClient(origin, agency.officeKey);
 
   const signIn = (username, password = PASSWORD, more = {}, headers = {}) =>

@@ -1,0 +1,90 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon, type IconName } from "@/components/ui/icon";
+import { usePush } from "@/hooks/use-notifications";
+import { usePalette } from "@/hooks/use-palette";
+import { useInboxCounts } from "@/hooks/use-review";
+import type { ScreenProps, Tabs } from "@/hooks/use-screens";
+import { useSignedIn } from "@/hooks/use-signed-in";
+import { monthOf } from "@shared/rules/wall-clock";
+import type { PushTarget } from "@shared/schemas/account";
+import { Settings } from "./common/settings";
+import { Shifts } from "./common/shifts";
+import { Approvals } from "./customer/approvals";
+import { Orders } from "./customer/orders";
+import { Expenses } from "./worker/expenses";
+import { HoursCalendar } from "./worker/hours-calendar";
+import { Payslips } from "./worker/payslips";
+import { Profile } from "./worker/profile";
+
+const Tab = createBottomTabNavigator<Tabs>();
+
+const ICONS: Record<keyof Tabs, IconName> = {
+  hours: "clock",
+  expenses: "credit-card",
+  payslips: "file-text",
+  shifts: "calendar",
+  profile: "user",
+  orders: "briefcase",
+  approvals: "check-square",
+  settings: "settings",
+};
+
+function useTabOptions() {
+  const { t } = useTranslation();
+  const [{ top, bottom }, palette] = [useSafeAreaInsets(), usePalette()];
+  return ({ route }: { route: { name: keyof Tabs } }): BottomTabNavigationOptions => ({
+    headerShown: false,
+    title: t(`tab.${route.name}`),
+    sceneStyle: { paddingTop: top },
+    tabBarStyle: { height: 62 + bottom },
+    tabBarLabelPosition: "below-icon",
+    tabBarLabelStyle: { fontSize: 12, fontWeight: "700" },
+    tabBarInactiveTintColor: palette.quiet,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={ICONS[route.name]} colour={focused ? "brand" : "quiet"} size={22} />
+    ),
+  });
+}
+
+const WorkerTabs = () => (
+  <Tab.Navigator screenOptions={useTabOptions()}>
+    <Tab.Screen name="hours" component={HoursCalendar} />
+    <Tab.Screen name="expenses" component={Expenses} />
+    <Tab.Screen name="payslips" component={Payslips} />
+    <Tab.Screen name="shifts" component={Shifts} />
+    <Tab.Screen name="profile" component={Profile} />
+  </Tab.Navigator>
+);
+
+function CustomerTabs() {
+  const { data } = useInboxCounts();
+  return (
+    <Tab.Navigator screenOptions={useTabOptions()}>
+      <Tab.Screen name="orders" component={Orders} />
+      <Tab.Screen
+        name="approvals"
+        component={Approvals}
+        options={{ tabBarBadge: (data && data.entries + data.expenses) || undefined }}
+      />
+      <Tab.Screen name="shifts" component={Shifts} />
+      <Tab.Screen name="settings">{() => <Settings isTab />}</Tab.Screen>
+    </Tab.Navigator>
+  );
+}
+
+export function HomeTabs({ navigation }: ScreenProps<"Home">) {
+  const open = useCallback(
+    (target: PushTarget) => {
+      if (target.screen === "expenses") navigation.popTo("Home", { screen: "expenses" });
+      else if (target.screen === "shifts")
+        navigation.popTo("Home", { screen: "shifts", params: { date: target.date } });
+      else navigation.popTo("Home", { screen: "hours", params: { month: monthOf(target.date) } });
+    },
+    [navigation],
+  );
+  usePush(open);
+  return useSignedIn().user.role === "worker" ? <WorkerTabs /> : <CustomerTabs />;
+}

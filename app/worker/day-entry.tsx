@@ -1,0 +1,98 @@
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { EntryCard } from "@/components/hours/entry-card";
+import { EntryForm, type FormEntry } from "@/components/hours/entry-form";
+import { describeValues } from "@/components/hours/entry-remarks";
+import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { Page } from "@/components/ui/page";
+import { EmptyState, LoadState } from "@/components/ui/states";
+import { useDrafts, useDraftStore } from "@/hooks/use-drafts";
+import { useDayHours } from "@/hooks/use-hours";
+import { useOwnAssignments } from "@/hooks/use-orders";
+import type { ScreenProps } from "@/hooks/use-screens";
+import { useMonthShifts } from "@/hooks/use-shifts";
+import { useToday } from "@/hooks/use-signed-in";
+import type { ShownEntry } from "@/lib/drafts/shown-entries";
+import { suggestEntry } from "@/lib/drafts/suggestion";
+import { monthOf } from "@shared/rules/wall-clock";
+import type { Assignment } from "@shared/schemas/orders";
+import type { Shift } from "@shared/schemas/shifts";
+
+function Day({
+  date,
+  known,
+}: {
+  date: string;
+  known: { assignments: Assignment[]; shifts: Shift[]; entries: ShownEntry[] };
+}) {
+  const { t } = useTranslation();
+  const [isFuture, { losses }, store] = [date > useToday(), useDrafts(), useDraftStore()];
+  const own = known.entries.filter((entry) => entry.workDate === date);
+  const suggestion = isFuture ? undefined : suggestEntry(date, known);
+  const newEntry = () => suggestion && { ...suggestion, id: randomUUID(), seen: null };
+  const [open, setOpen] = useState<FormEntry | undefined>(() => (own.length ? undefined : newEntry()));
+  return (
+    <>
+      {losses
+        .filter(({ values }) => values.workDate === date)
+        .map((loss) => (
+          <Notice key={loss.id} tone="warning" title={t("sync.lost")} text={describeValues(loss.values)}>
+            <Button look="chip" label={t("dismiss")} onPress={() => store.dismissLoss(loss)} />
+          </Notice>
+        ))}
+      {open && <EntryForm key={open.id} entry={open} known={known} onClose={() => setOpen(undefined)} />}
+      {own
+        .filter(({ id }) => id !== open?.id)
+        .map((entry) => (
+          <EntryCard
+            key={entry.id}
+            entry={entry}
+            orderTitle={known.assignments.find(({ id }) => id === entry.assignmentId)?.orderTitle}
+            onEdit={open ? undefined : () => setOpen(entry)}
+          />
+        ))}
+      {!open && suggestion && (
+        <Button look="outline" icon="plus" label={t("day.add")} onPress={() => setOpen(newEntry())} />
+      )}
+      {!suggestion && !own.length && (
+        <EmptyState
+          icon="calendar"
+          title={t(isFuture ? "day.future" : "day.noAssignment")}
+          hint={t(isFuture ? "day.futureHint" : "day.noAssignmentHint")}
+        />
+      )}
+    </>
+  );
+}
+
+export function DayEntry({ route }: ScreenProps<"DayEntry">) {
+  const { t } = useTranslation();
+  const { date } = route.params;
+  const [{ query, entries }, assignments, shifts] = [
+    useDayHours(date),
+    useOwnAssignments(),
+    useMonthShifts(monthOf(date)),
+  ];
+  // The form is filled in once, so it waits for the first try at each list and no longer.
+  const isWaiting = [query, shifts].some((list) => list.isLoading && !list.isFetched && !list.failureCount);
+  // A later fetch must not take an open form away.
+  const [isReady, setReady] = useState(false);
+  if (!isReady && !isWaiting) setReady(true);
+  return (
+    <Page>
+      <LoadState query={assignments.data && !query.isPaused ? query : assignments} />
+      {query.isPaused && !query.data && (
+        <Notice tone="warning" icon="cloud-off" text={t("calendar.notCached")} />
+      )}
+      {assignments.data && isReady && (
+        <Day
+          key={date}
+          date={date}
+          known={{ assignments: assignments.data, shifts: shifts.data ?? [], entries }}
+        />
+      )}
+    </Page>
+  );
+}

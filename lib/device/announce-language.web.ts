@@ -1,0 +1,3 @@
+export function announceLanguage(language: string): void {
+  document.documentElement.lang = language;
+}

@@ -1,0 +1,3 @@
+export const hasBiometrics = async () => false;
+
+export const askBiometrics = async () => "failed" as const;

@@ -1,0 +1,3 @@
+import * as Linking from "expo-linking";
+
+export const openSystemSettings: (() => Promise<void>) | undefined = () => Linking.openSettings();
