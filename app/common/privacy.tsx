@@ -22,7 +22,7 @@ function RequestCard({ request }: { request: PrivacyRequest }) {
   const [api, zone] = [useApi(), useZone()];
   const { kind, status, createdAt, refusalReason, resultUrl, resultExpiresAt } = request;
   const download = useAction(async (url: string) =>
-    shareFile(await fetchFile(api, { url, name: `${t("privacy.export")}.json`, type: "application/json" })),
+    shareFile(await fetchFile(api, { url, name: `${t("privacy.export")}.zip`, type: "application/zip" })),
   );
   const isAvailable = resultUrl && resultExpiresAt && new Date(resultExpiresAt) > now();
   return (
