@@ -41,7 +41,7 @@ function useTabOptions() {
     sceneStyle: { paddingTop: top },
     tabBarStyle: { height: 62 + bottom },
     tabBarLabelPosition: "below-icon",
-    tabBarLabelStyle: { fontSize: 12, fontWeight: "700" },
+    tabBarLabelStyle: { fontSize: 12, fontWeight: "600", marginHorizontal: -5, maxWidth: 200 },
     tabBarInactiveTintColor: palette.quiet,
     tabBarIcon: ({ focused }) => (
       <Icon name={ICONS[route.name]} colour={focused ? "brand" : "quiet"} size={22} />

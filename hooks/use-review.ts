@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import { tapSuccess } from "@/lib/device/haptics";
 import { createReview } from "@/lib/review";
 import { LIMITS } from "@shared/limits";
+import type { Expense } from "@shared/schemas/expenses";
 import type { Page } from "@shared/schemas/fields";
 import type { PageRequest } from "@/lib/api/api";
 import { usePagedList } from "./use-list";
@@ -31,7 +32,7 @@ export function usePendingHours() {
 
 export function usePendingExpenses() {
   const api = useApi();
-  return usePendingList("expenses", (page) => api.listExpenses({ status: "pending", ...page }));
+  return usePendingList<Expense>("expenses", (page) => api.listExpenses({ status: "pending", ...page }));
 }
 
 export function useDecidedHours(status: "approved" | "rejected", worker: string) {

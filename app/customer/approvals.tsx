@@ -12,6 +12,7 @@ import { useScreens } from "@/hooks/use-screens";
 import { useSignedIn } from "@/hooks/use-signed-in";
 import { dotted, showDate, showHours, showMoney, showNumber } from "@/lib/i18n/format";
 import { totalHours, totalsByCurrency } from "@shared/rules/totals";
+import type { Expense } from "@shared/schemas/expenses";
 
 const KINDS = ["hours", "expenses"] as const;
 const REASONS = ["times", "break", "site", "absent"] as const;
@@ -19,7 +20,7 @@ const REASONS = ["times", "break", "site", "absent"] as const;
 function HoursInbox({ header }: { header: ReactNode }) {
   const { t } = useTranslation();
   return (
-    <ReviewList
+    <ReviewList<Expense>
       kind="hours"
       list={usePendingHours()}
       header={header}
@@ -33,16 +34,16 @@ function HoursInbox({ header }: { header: ReactNode }) {
 
 function ExpensesInbox({ header }: { header: ReactNode }) {
   const { t } = useTranslation();
-  const screens = useScreens();
+  const [screens, list] = [useScreens(), usePendingExpenses()];
   const view = (url: string) =>
     screens.navigate("FileViewer", {
       title: t("receipt.title"),
       file: { url, name: "receipt.jpg", type: "image/jpeg" },
     });
   return (
-    <ReviewList
+    <ReviewList<Expense>
       kind="expenses"
-      list={usePendingExpenses()}
+      list={list}
       header={header}
       total={(expenses) => totalsByCurrency(expenses).map(showMoney).join(" + ")}
       nameOf={showMoney}

@@ -10,7 +10,7 @@ export type Option<Value> = { value: Value; label: string; detail?: string };
 type Props<Value> = Labelling & {
   options: readonly Option<Value>[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange: (value: NoInfer<Value>) => void;
   disabled?: boolean;
 };
 
