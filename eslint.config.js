@@ -35,7 +35,7 @@ module.exports = defineConfig([
   },
   { files: ["*.js", "scripts/**", "server/**", "tests/**"], languageOptions: { globals: globals.node } },
   {
-    files: ["scripts/**", "server/**", "tests/**"],
+    files: ["app.config.ts", "scripts/**", "server/**", "tests/**"],
     rules: { "expo/no-dynamic-env-var": "off", "expo/no-env-var-destructuring": "off" },
   },
 ]);

@@ -10,6 +10,10 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: "en-GB",
     actionTimeout: 15_000,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH,
+      args: ["--use-fake-device-for-media-stream", "--use-fake-ui-for-media-stream"],
+    },
+    permissions: ["camera"],
   },
 });

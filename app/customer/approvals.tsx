@@ -13,6 +13,7 @@ import { useSignedIn } from "@/hooks/use-signed-in";
 import { dotted, showDate, showHours, showMoney, showNumber } from "@/lib/i18n/format";
 import { totalHours, totalsByCurrency } from "@shared/rules/totals";
 import type { Expense } from "@shared/schemas/expenses";
+import type { ReviewedEntry } from "@shared/schemas/hours";
 
 const KINDS = ["hours", "expenses"] as const;
 const REASONS = ["times", "break", "site", "absent"] as const;
@@ -20,7 +21,7 @@ const REASONS = ["times", "break", "site", "absent"] as const;
 function HoursInbox({ header }: { header: ReactNode }) {
   const { t } = useTranslation();
   return (
-    <ReviewList<Expense>
+    <ReviewList<ReviewedEntry>
       kind="hours"
       list={usePendingHours()}
       header={header}

@@ -84,7 +84,11 @@ export async function signIn(credentials: {
 }): Promise<void> {
   const { username } = credentials;
   const deviceToken = await stored.deviceToken(credentials.companyCode, username).read();
-  const reply = await connect().signIn({ ...credentials, deviceToken, deviceName: deviceName() });
+  const reply = await connect().signIn({
+    ...credentials,
+    deviceToken,
+    deviceName: deviceName().slice(0, 100),
+  });
   const { companyCode } = reply.user.agency;
   await stored.companyCode.write(companyCode);
   if (!reply.twoFactorRequired) return admit(reply);

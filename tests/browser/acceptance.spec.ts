@@ -1,42 +1,18 @@
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { expect, test } from "@playwright/test";
-import { PASSWORD, createAgency } from "../support/agency";
-import { connectBrowserServer } from "./server";
+import {
+  agency,
+  assignment,
+  company,
+  openTab,
+  signIn,
+  tap,
+  today,
+  typeTimes,
+  withPlacedWorker,
+  worker,
+} from "./steps";
 
-const dataDir = mkdtempSync(join(tmpdir(), "timesheet-"));
-const today = new Date().toLocaleDateString("sv", { timeZone: "Europe/Copenhagen" });
-let server, agency, company, worker, assignment;
-
-test.beforeAll(async () => (server = await connectBrowserServer(dataDir)));
-test.afterAll(async () => {
-  await server.stop();
-  rmSync(dataDir, { recursive: true });
-});
-test.beforeEach(async () => {
-  agency = await createAgency(server.url, {}, server.agency);
-  [company, worker] = await Promise.all([agency.addCompany(), agency.addWorker()]);
-  assignment = await company.assign(worker);
-});
-
-const tap = (page, name) => page.getByRole("button", { name, exact: true }).click();
-const openTab = (page, name) => page.getByRole("tab", { name }).click();
-
-async function signIn(page, user, companyCode = agency.companyCode) {
-  await page.goto(server.url);
-  await page.getByLabel("Company code").fill(companyCode);
-  await page.getByLabel("Username or e-mail").fill(user.username);
-  await page.getByLabel("Password", { exact: true }).fill(PASSWORD);
-  await tap(page, "Sign in");
-  return page;
-}
-
-async function typeTimes(page, start, end, pause = "0") {
-  await page.getByLabel("Start", { exact: true }).fill(start);
-  await page.getByLabel("End", { exact: true }).fill(end);
-  await page.getByLabel("Break (min)").fill(pause);
-}
+withPlacedWorker();
 
 test("check 1: sign-in with company code", async ({ page }) => {
   await signIn(page, worker);
