@@ -13,7 +13,6 @@ import { now } from "@/lib/clock";
 import { shareFile } from "@/lib/device/files";
 import { confirm } from "@/lib/feedback";
 import { showMoment } from "@/lib/i18n/format";
-import { isOpenRequest } from "@shared/rules/privacy";
 import type { PrivacyRequest } from "@shared/schemas/account";
 import { PRIVACY_KINDS, type PrivacyKind } from "@shared/vocabulary";
 
@@ -72,7 +71,6 @@ export function Privacy() {
           look={kind === "deletion" ? "danger" : "outline"}
           label={t(`privacy.request.${kind}`)}
           busy={send.isPending && send.input === kind}
-          disabled={requests.data?.some((request) => request.kind === kind && isOpenRequest(request))}
           onPress={() => askToSend(kind)}
         />
       ))}

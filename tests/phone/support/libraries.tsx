@@ -1,5 +1,5 @@
 import { jest } from "@jest/globals";
-import { useEffect, useImperativeHandle, useState } from "react";
+import { useEffect, useImperativeHandle } from "react";
 import { View } from "react-native";
 import { phone } from "./phone";
 
@@ -72,13 +72,7 @@ export const notifications = {
 };
 
 export const camera = {
-  useCameraPermissions() {
-    const [answer, setAnswer] = useState({ granted: false, status: "undetermined", canAskAgain: true });
-    const [ask] = useState(
-      () => async () => (setAnswer(permission(phone.allowsCamera)), permission(phone.allowsCamera)),
-    );
-    return [answer, ask, ask];
-  },
+  Camera: { requestCameraPermissionsAsync: async () => permission(phone.allowsCamera) },
   CameraView: function CameraView({ ref, onCameraReady }) {
     useImperativeHandle(ref, () => ({
       takePictureAsync: async () => ({

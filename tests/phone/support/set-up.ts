@@ -48,7 +48,7 @@ jest.mock(
 );
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 
-// With a cold cache, a lazy screen is compiled while a test waits for it.
+// With a cold cache, React Native is compiled while a test waits for it.
 configure({ asyncUtilTimeout: 60_000 });
 
 beforeEach(async () => {
