@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { IssuedPasswordLink } from "@/components/settings/issued-password-link";
 import { CardTitle, LinkCard } from "@/components/ui/card";
 import { ListPage } from "@/components/ui/list-page";
 import { Remark } from "@/components/ui/notice";
@@ -16,7 +17,12 @@ export function Orders() {
   return (
     <ListPage
       list={orders}
-      header={<PageTitle title={t("tab.orders")} subtitle={useSignedIn().user.companyName} />}
+      header={
+        <>
+          <PageTitle title={t("tab.orders")} subtitle={useSignedIn().user.companyName} />
+          <IssuedPasswordLink />
+        </>
+      }
       empty={{ icon: "briefcase", title: t("orders.empty"), hint: t("orders.emptyHint") }}
       renderRow={(order) => (
         <LinkCard onPress={() => screens.navigate("OrderDetail", { order })}>

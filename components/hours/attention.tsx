@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { useDrafts, useDraftStore } from "@/hooks/use-drafts";
 import { useRejectedEntries, useSubmitDrafts } from "@/hooks/use-hours";
 import { useScreens } from "@/hooks/use-screens";
-import { useSignedIn } from "@/hooks/use-signed-in";
 import type { ShownEntry } from "@/lib/drafts/shown-entries";
 import { confirm } from "@/lib/feedback";
 import { dotted, showDate, showHours, showTimes } from "@/lib/i18n/format";
@@ -24,21 +23,6 @@ function DayLinks({ entries }: { entries: { workDate: string }[] }) {
         />
       ))}
     </ButtonRow>
-  );
-}
-
-export function IssuedPasswordLink() {
-  const { t } = useTranslation();
-  const screens = useScreens();
-  return (
-    useSignedIn().user.hasIssuedPassword && (
-      <Button
-        look="outline"
-        icon="key"
-        label={t("password.issued")}
-        onPress={() => screens.navigate("Password")}
-      />
-    )
   );
 }
 
