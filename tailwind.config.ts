@@ -32,6 +32,10 @@ export default {
       figure: "1.625rem",
       title: "1.75rem",
     },
+    // For the few plain HTML elements on web, to match the text of React Native for Web.
+    fontFamily: {
+      system: "-apple-system, BlinkMacSystemFont, Segoe UI, Roboto, Helvetica, Arial, sans-serif",
+    },
     borderRadius: { box: "6px", field: "10px", control: "12px", tile: "14px", card: "16px", full: "999px" },
   },
   plugins: [

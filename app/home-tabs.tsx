@@ -3,8 +3,8 @@ import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
 import { usePush } from "@/hooks/use-notifications";
-import { usePalette } from "@/hooks/use-palette";
 import { useInboxCounts } from "@/hooks/use-review";
 import type { ScreenProps, Tabs } from "@/hooks/use-screens";
 import { useSignedIn } from "@/hooks/use-signed-in";
@@ -34,15 +34,28 @@ const ICONS: Record<keyof Tabs, IconName> = {
 
 function useTabOptions() {
   const { t } = useTranslation();
-  const [{ top, bottom }, palette] = [useSafeAreaInsets(), usePalette()];
+  const { top, bottom } = useSafeAreaInsets();
   return ({ route }: { route: { name: keyof Tabs } }): BottomTabNavigationOptions => ({
     headerShown: false,
     title: t(`tab.${route.name}`),
     sceneStyle: { paddingTop: top },
     tabBarStyle: { height: 62 + bottom },
     tabBarLabelPosition: "below-icon",
-    tabBarLabelStyle: { fontSize: 12, fontWeight: "600", marginHorizontal: -5, maxWidth: 200 },
-    tabBarInactiveTintColor: palette.quiet,
+    tabBarAccessibilityLabel: t(`tab.${route.name}`),
+    tabBarBadgeStyle: { fontFamily: "System", fontSize: 12, fontWeight: "700", top: -4, end: -12 },
+    // The bar cannot grow, so its labels follow the reader's setting only as far as they fit.
+    tabBarLabel: ({ focused, children }) => (
+      <Text
+        kind="tiny"
+        tone={focused ? "brand" : "quiet"}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.25}
+        className="web:max-w-none web:text-[12px]"
+      >
+        {children}
+      </Text>
+    ),
     tabBarIcon: ({ focused }) => (
       <Icon name={ICONS[route.name]} colour={focused ? "brand" : "quiet"} size={22} />
     ),
@@ -60,15 +73,17 @@ const WorkerTabs = () => (
 );
 
 function CustomerTabs() {
+  const { t } = useTranslation();
   const { data } = useInboxCounts();
+  const count = data ? data.entries + data.expenses : 0;
+  const waiting = {
+    tabBarBadge: count,
+    tabBarAccessibilityLabel: t("tab.waiting", { name: t("tab.approvals"), count }),
+  };
   return (
     <Tab.Navigator screenOptions={useTabOptions()}>
       <Tab.Screen name="orders" component={Orders} />
-      <Tab.Screen
-        name="approvals"
-        component={Approvals}
-        options={{ tabBarBadge: (data && data.entries + data.expenses) || undefined }}
-      />
+      <Tab.Screen name="approvals" component={Approvals} options={count ? waiting : {}} />
       <Tab.Screen name="shifts" component={Shifts} />
       <Tab.Screen name="settings">{() => <Settings isTab />}</Tab.Screen>
     </Tab.Navigator>

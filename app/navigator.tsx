@@ -43,7 +43,7 @@ export function Navigator() {
       <Stack.Navigator
         screenOptions={{
           headerBackTitle: t("back"),
-          headerTitleStyle: { fontWeight: "800" },
+          headerTitleStyle: { fontFamily: "System", fontWeight: "800" },
           contentStyle: { paddingBottom: bottom },
         }}
       >
@@ -63,7 +63,11 @@ export function Navigator() {
           component={HoursOverview}
           options={{ title: t("overview.title") }}
         />
-        <Stack.Screen name="ExpenseForm" component={ExpenseForm} options={{ title: t("tab.expenses") }} />
+        <Stack.Screen
+          name="ExpenseForm"
+          component={ExpenseForm}
+          options={({ route }) => ({ title: t(route.params.expense ? "expenses.edit" : "expenses.add") })}
+        />
         <Stack.Screen
           name="FileViewer"
           component={FileViewer}

@@ -1,28 +1,47 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { QueryClient, QueryClientProvider, queryOptions, useQuery } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
-import { lazy, Suspense, useEffect } from "react";
+import { useEffect } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { KeyboardAvoidingView, Platform, View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { DialogHost, ToastHost } from "@/components/ui/feedback";
 import { Spinner } from "@/components/ui/icon";
+import { OfflineBanner } from "@/components/ui/notice";
+import { reportCrash } from "@/lib/device/crash-reports";
 import { clearFeedback } from "@/lib/feedback";
 import { startSession } from "@/lib/session/session";
-import { useSession } from "@/lib/session/session-state";
+import { useSession, type SignedIn } from "@/lib/session/session-state";
 import { CodeCheck } from "./entry/code-check";
+import { Crash } from "./entry/crash";
 import { SignIn } from "./entry/sign-in";
 import { Unlock } from "./entry/unlock";
 
-// Fetched apart on web, so that signing in does not wait for the rest of the app.
-const Workspace = lazy(() => import("./workspace"));
-
-// The entry screens cache nothing. Each user gets a client of their own.
+// The entry screens cache no data. Each user gets a client of their own.
 const entryClient = new QueryClient();
 
+// Loaded apart, so that signing in does not wait for the rest of the app. Unlike `lazy`, a query tries again.
+const workspaceCode = queryOptions({
+  queryKey: ["workspace"],
+  queryFn: async () => (await import("./workspace")).Workspace,
+  networkMode: "offlineFirst",
+  retry: 1,
+  staleTime: Infinity,
+  gcTime: Infinity,
+});
+
+const loadWorkspace = () => void entryClient.prefetchQuery(workspaceCode);
+
 const Waiting = () => (
-  <View className="flex-1 justify-center">
+  <View className="flex-1 justify-center gap-4 p-4">
     <Spinner />
+    <OfflineBanner />
   </View>
 );
+
+function LoadedWorkspace({ session }: { session: SignedIn }) {
+  const { data: Workspace } = useQuery({ ...workspaceCode, throwOnError: true });
+  return Workspace ? <Workspace session={session} /> : <Waiting />;
+}
 
 function CurrentPhase() {
   const session = useSession();
@@ -30,17 +49,18 @@ function CurrentPhase() {
     case "starting":
       return <Waiting />;
     case "signedOut":
-      return <SignIn start={session} />;
+      return <SignIn start={session} onBegin={loadWorkspace} />;
     case "awaitingCode":
       return <CodeCheck waiting={session} />;
     case "locked":
       return <Unlock user={session.user} />;
     case "signedIn":
-      return <Workspace key={session.user.id} session={session} />;
+      return <LoadedWorkspace key={session.user.id} session={session} />;
   }
 }
 
 export function Root() {
+  const phase = useSession((session) => session.phase);
   useEffect(() => {
     void startSession();
     return useSession.subscribe((state, before) => state.phase !== before.phase && clearFeedback());
@@ -53,9 +73,14 @@ export function Root() {
           enabled={Platform.OS === "android"}
           className="flex-1 bg-page"
         >
-          <Suspense fallback={<Waiting />}>
+          <ErrorBoundary
+            FallbackComponent={Crash}
+            onError={reportCrash}
+            resetKeys={[phase]}
+            onReset={() => entryClient.resetQueries()}
+          >
             <CurrentPhase />
-          </Suspense>
+          </ErrorBoundary>
           <ToastHost />
           <DialogHost />
         </KeyboardAvoidingView>

@@ -21,7 +21,7 @@ function WithDrafts() {
 }
 
 /** All that belongs to one signed-in user, and goes when they do. */
-export default function Workspace({ session }: { session: SignedIn }) {
+export function Workspace({ session }: { session: SignedIn }) {
   const [cache] = useState(() => openQueryCache(cacheKeyFor(session.user), session.signal));
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>

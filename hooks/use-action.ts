@@ -2,17 +2,17 @@ import { useMutation, useQueryClient, type QueryKey } from "@tanstack/react-quer
 import { toast } from "@/lib/feedback";
 import { describeFailure, isDropped } from "@/lib/i18n/failures";
 
-export type ActionOptions<Result> = {
+type ActionOptions<Input, Result> = {
   /** The lists that the action changes. They are fetched again also after a failure, which may have got through. */
   refreshes?: QueryKey;
-  onDone?(result: Result): unknown;
+  onDone?(result: Result, input: Input): unknown;
   onError?(error: Error): unknown;
 };
 
 /** Something that the user does: it needs a connection, runs once, and can be tried again. */
 export function useAction<Input = void, Result = unknown>(
   perform: (input: Input) => Promise<Result>,
-  options: ActionOptions<Result> = {},
+  options: ActionOptions<Input, Result> = {},
 ) {
   const client = useQueryClient();
   const { refreshes, onDone, onError } = options;
@@ -20,7 +20,7 @@ export function useAction<Input = void, Result = unknown>(
     mutationFn: perform,
     networkMode: "always",
     gcTime: 0,
-    onSuccess: (result) => void onDone?.(result),
+    onSuccess: (result, input) => void onDone?.(result, input),
     onError: (failure) => void onError?.(failure),
     onSettled: () => void (refreshes && client.invalidateQueries({ queryKey: refreshes })),
   });

@@ -9,6 +9,7 @@ import { daysAfter, monthOf, monthsAfter } from "@shared/rules/wall-clock";
 import { useAction } from "./use-action";
 import { monthKey, useDrafts, useDraftStore } from "./use-drafts";
 import { useWholeList } from "./use-list";
+import { useIsInFront } from "./use-screens";
 import { useApi, useZone } from "./use-signed-in";
 
 const monthQuery = (api: Api, month: string) => ({
@@ -18,10 +19,10 @@ const monthQuery = (api: Api, month: string) => ({
 
 /** The entries of the months from one date to another, with this phone's edits on top. */
 function useEntries(month: string, first: string, last: string) {
-  const [api, zone, { drafts }] = [useApi(), useZone(), useDrafts()];
-  const query = useQuery(monthQuery(api, month));
+  const [api, zone, { drafts }, subscribed] = [useApi(), useZone(), useDrafts(), useIsInFront()];
+  const query = useQuery({ ...monthQuery(api, month), subscribed });
   const otherMonths = [...new Set([monthOf(first), monthOf(last)])].filter((other) => other !== month);
-  const others = useQueries({ queries: otherMonths.map((other) => monthQuery(api, other)) });
+  const others = useQueries({ queries: otherMonths.map((other) => monthQuery(api, other)), subscribed });
   const stored = [query, ...others].flatMap(({ data }) => data ?? []);
   return { query, entries: shownEntries(stored, drafts, zone) };
 }

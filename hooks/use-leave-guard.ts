@@ -1,10 +1,10 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
-import { confirm } from "@/lib/feedback";
+import { confirm, type Question } from "@/lib/feedback";
 import { t } from "@/lib/i18n";
 
-/** Asks before typed text is lost by going back. */
-export function useLeaveGuard(isDirty: boolean) {
+/** Asks before typed text is lost by going back. `wording` is for a loss of another kind. */
+export function useLeaveGuard(isDirty: boolean, wording?: Partial<Question>) {
   const navigation = useNavigation();
   const isSaved = useRef(false);
 
@@ -15,6 +15,7 @@ export function useLeaveGuard(isDirty: boolean) {
       confirm: t("discard.confirm"),
       cancel: t("discard.cancel"),
       isDestructive: true,
+      ...wording,
     });
 
   usePreventRemove(isDirty, async ({ data }) => {

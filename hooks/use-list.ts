@@ -2,6 +2,7 @@ import { useInfiniteQuery, useQuery, type InfiniteData, type QueryKey } from "@t
 import type { PageRequest } from "@/lib/api/api";
 import { allPages } from "@/lib/api/pages";
 import type { Page } from "@shared/schemas/fields";
+import { useIsInFront } from "./use-screens";
 
 type FetchPage<Item> = (page: PageRequest) => Promise<Page<Item>>;
 
@@ -26,6 +27,7 @@ export function usePagedList<Item extends { id: string }>(
     getNextPageParam: (page) => page.nextCursor,
     select: itemsOf<Item>,
     meta: { isStored },
+    subscribed: useIsInFront(),
   });
   const canLoadMore = hasNextPage && !isFetching && !isPaused && !error;
   return {
@@ -42,4 +44,4 @@ export function usePagedList<Item extends { id: string }>(
 export type PagedList<Item extends { id: string }> = ReturnType<typeof usePagedList<Item>>;
 
 export const useWholeList = <Item>(queryKey: QueryKey, fetchPage: FetchPage<Item>) =>
-  useQuery({ queryKey, queryFn: () => allPages(fetchPage) });
+  useQuery({ queryKey, queryFn: () => allPages(fetchPage), subscribed: useIsInFront() });

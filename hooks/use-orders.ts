@@ -1,5 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { tapSuccess } from "@/lib/device/haptics";
+import { toast } from "@/lib/feedback";
+import { describeConflict } from "@/lib/review";
 import type { Decision } from "@shared/rules/review";
 import type { Seen } from "@shared/schemas/fields";
 import { useAction } from "./use-action";
@@ -27,5 +29,10 @@ export function useCandidateDecision(seen: Seen, onDone: () => void) {
     status === "approved"
       ? api.approve("assignments", seen).then(tapSuccess)
       : api.reject("assignments", seen, reason).then(() => undefined);
-  return useAction(decide, { refreshes: ["orders"], onDone });
+  // The refresh takes the buttons away, and with them the banner that would have said why.
+  function onError(error: Error) {
+    const conflict = describeConflict(error);
+    if (conflict) toast(conflict, "warning");
+  }
+  return useAction(decide, { refreshes: ["orders"], onDone, onError });
 }

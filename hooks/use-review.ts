@@ -7,10 +7,11 @@ import type { Expense } from "@shared/schemas/expenses";
 import type { Page } from "@shared/schemas/fields";
 import type { PageRequest } from "@/lib/api/api";
 import { usePagedList } from "./use-list";
+import { useIsInFront } from "./use-screens";
 import { useApi } from "./use-signed-in";
 
 export const useInboxCounts = () =>
-  useQuery({ queryKey: ["inbox", "counts"], queryFn: useApi().inboxCounts });
+  useQuery({ queryKey: ["inbox", "counts"], queryFn: useApi().inboxCounts, subscribed: useIsInFront() });
 
 /** Opens on its first page and then fetches the rest, because "select all" must mean all. */
 function usePendingList<Item extends { id: string }>(

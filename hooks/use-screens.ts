@@ -1,4 +1,9 @@
-import { useNavigation, type NavigatorScreenParams } from "@react-navigation/native";
+import {
+  useNavigation,
+  useNavigationState,
+  useRoute,
+  type NavigatorScreenParams,
+} from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { Expense } from "@shared/schemas/expenses";
 import type { Order } from "@shared/schemas/orders";
@@ -12,7 +17,7 @@ export type Tabs = {
 
 export type Screens = {
   Home: NavigatorScreenParams<Tabs> | undefined;
-  DayEntry: { date: string };
+  DayEntry: { date: string; entryId?: string };
   EntryHistory: { id: string };
   ExpenseForm: { expense?: Expense };
   FileViewer: { title: string; file: RemoteFile };
@@ -29,3 +34,12 @@ export type Screens = {
 export type ScreenProps<Name extends keyof Screens> = NativeStackScreenProps<Screens, Name>;
 
 export const useScreens = () => useNavigation<NativeStackNavigationProp<Screens>>();
+
+/**
+ * Screens stay mounted behind others, so a list follows this to refresh when its screen is back. A tab is
+ * still in front under a pushed screen, or its cards would move just as the user returns to tap one.
+ */
+export function useIsInFront(): boolean {
+  const { key } = useRoute();
+  return useNavigationState(({ routes, index }) => routes[index]?.key === key);
+}

@@ -21,7 +21,7 @@ export type Review = ReturnType<typeof createReview>;
 /** By version, so that a choice never carries over to values that the customer has not seen. */
 export const versionOf = ({ id, updatedAt }: Seen) => `${id} ${updatedAt}`;
 
-export const isOpen = (card: CardState | undefined) => card?.step !== "decided" && card?.step !== "overtaken";
+const isOpen = (card: CardState | undefined) => card?.step !== "decided" && card?.step !== "overtaken";
 
 type Standing = { status: string; reviewerName?: string | null };
 
@@ -77,7 +77,12 @@ export function createReview(
 
   return {
     state,
-    select,
+    /** Selects the items that can still be decided, or clears them if they all are. */
+    toggle(items: readonly Seen[]): void {
+      const { selected, cards } = state.getState();
+      const isLeftOut = (version: string) => isOpen(cards.get(version)) && !selected.has(version);
+      select(items, items.map(versionOf).some(isLeftOut));
+    },
     selectOnly: (items: readonly Seen[]) => select(items, true, new Set()),
     setCard: (item: Seen, card: CardState | undefined) => setCards([item], card),
 

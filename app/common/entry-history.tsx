@@ -5,7 +5,7 @@ import { ListPage } from "@/components/ui/list-page";
 import { useEntryHistory } from "@/hooks/use-hours";
 import type { ScreenProps } from "@/hooks/use-screens";
 import { useZone } from "@/hooks/use-signed-in";
-import { dotted, showMoment } from "@/lib/i18n/format";
+import { dotted, showDate, showMoment } from "@/lib/i18n/format";
 
 export function EntryHistory({ route }: ScreenProps<"EntryHistory">) {
   const { t } = useTranslation();
@@ -17,7 +17,11 @@ export function EntryHistory({ route }: ScreenProps<"EntryHistory">) {
         <Card>
           <CardTitle
             title={t(`history.${action}`)}
-            lines={[dotted(showMoment(zone, at), actorName), values && describeValues(values), reason]}
+            lines={[
+              dotted(showMoment(zone, at), actorName),
+              values && dotted(showDate(values.workDate, "day"), describeValues(values)),
+              reason,
+            ]}
           />
         </Card>
       )}

@@ -11,7 +11,7 @@ export function TwoFactor({ navigation }: ScreenProps<"TwoFactor">) {
   const [codes, setCodes] = useState<string[]>();
 
   function step() {
-    if (codes) return <RecoveryCodes codes={codes} onDone={() => navigation.goBack()} />;
+    if (codes) return <RecoveryCodes codes={codes} />;
     if (setup)
       return <FirstCode setup={setup} onConfirmed={setCodes} onStartOver={() => setSetup(undefined)} />;
     if (twoFactorMethod === "none") return <BeginSetup onBegun={setSetup} />;

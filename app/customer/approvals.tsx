@@ -1,16 +1,17 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ExpenseTitle } from "@/components/expenses/expense-title";
+import { ReceiptLink } from "@/components/expenses/receipt-link";
 import { ReviewList } from "@/components/review/review-list";
 import { nameEntry, ReviewedHours } from "@/components/review/reviewed-hours";
 import { Button } from "@/components/ui/button";
-import { CardTitle } from "@/components/ui/card";
 import { Segments } from "@/components/ui/choices";
 import { PageTitle } from "@/components/ui/page";
 import { Tiles } from "@/components/ui/tiles";
 import { useInboxCounts, usePendingExpenses, usePendingHours } from "@/hooks/use-review";
 import { useScreens } from "@/hooks/use-screens";
 import { useSignedIn } from "@/hooks/use-signed-in";
-import { dotted, showDate, showHours, showMoney, showNumber } from "@/lib/i18n/format";
+import { showHours, showMoney, showNumber } from "@/lib/i18n/format";
 import { totalHours, totalsByCurrency } from "@shared/rules/totals";
 import type { Expense } from "@shared/schemas/expenses";
 import type { ReviewedEntry } from "@shared/schemas/hours";
@@ -25,7 +26,7 @@ function HoursInbox({ header }: { header: ReactNode }) {
       kind="hours"
       list={usePendingHours()}
       header={header}
-      reasons={REASONS.map((reason) => t(`review.reason.${reason}`))}
+      commonReasons={REASONS.map((reason) => t(`review.reason.${reason}`))}
       total={(entries) => showHours(totalHours(entries))}
       nameOf={nameEntry}
       renderItem={(entry, checkbox) => <ReviewedHours entry={entry}>{checkbox}</ReviewedHours>}
@@ -33,43 +34,21 @@ function HoursInbox({ header }: { header: ReactNode }) {
   );
 }
 
-function ExpensesInbox({ header }: { header: ReactNode }) {
-  const { t } = useTranslation();
-  const [screens, list] = [useScreens(), usePendingExpenses()];
-  const view = (url: string) =>
-    screens.navigate("FileViewer", {
-      title: t("receipt.title"),
-      file: { url, name: "receipt.jpg", type: "image/jpeg" },
-    });
-  return (
-    <ReviewList<Expense>
-      kind="expenses"
-      list={list}
-      header={header}
-      total={(expenses) => totalsByCurrency(expenses).map(showMoney).join(" + ")}
-      nameOf={showMoney}
-      renderItem={(expense, checkbox) => (
-        <>
-          <CardTitle
-            title={showMoney(expense)}
-            lines={[
-              dotted(showDate(expense.expenseDate), t(`category.${expense.category}`), expense.orderTitle),
-              expense.description,
-            ]}
-          >
-            {checkbox}
-          </CardTitle>
-          <Button
-            look="chip"
-            icon="image"
-            label={t("receipt.view")}
-            onPress={() => view(expense.receiptUrl)}
-          />
-        </>
-      )}
-    />
-  );
-}
+const ExpensesInbox = ({ header }: { header: ReactNode }) => (
+  <ReviewList<Expense>
+    kind="expenses"
+    list={usePendingExpenses()}
+    header={header}
+    total={(expenses) => totalsByCurrency(expenses).map(showMoney).join(" + ")}
+    nameOf={showMoney}
+    renderItem={(expense, checkbox) => (
+      <>
+        <ExpenseTitle expense={expense}>{checkbox}</ExpenseTitle>
+        <ReceiptLink url={expense.receiptUrl} />
+      </>
+    )}
+  />
+);
 
 export function Approvals() {
   const { t } = useTranslation();
@@ -83,7 +62,7 @@ export function Approvals() {
       {data && (
         <Tiles
           tiles={[
-            { label: t("status.pending"), figure: String(data.entries) },
+            { label: t("inbox.entries"), figure: String(data.entries) },
             { label: t("tab.hours"), figure: showNumber(data.hours) },
             { label: t("tab.expenses"), figure: String(data.expenses) },
           ]}

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, ButtonRow } from "@/components/ui/button";
-import { Card, CardTitle, LinkCard, Section } from "@/components/ui/card";
-import { Field } from "@/components/ui/field";
+import { DocumentCard, viewOf } from "@/components/profile/document-card";
+import { DecisionButtons, ReasonForm } from "@/components/review/decision-form";
+import { Card, CardTitle, Section } from "@/components/ui/card";
 import { Failure } from "@/components/ui/notice";
 import { Page } from "@/components/ui/page";
 import { Loaded } from "@/components/ui/states";
@@ -10,107 +10,32 @@ import { StatusPill } from "@/components/ui/status";
 import { Hint, Text } from "@/components/ui/text";
 import { useLeaveGuard } from "@/hooks/use-leave-guard";
 import { useCandidate, useCandidateDecision } from "@/hooks/use-orders";
-import { useScreens, type ScreenProps } from "@/hooks/use-screens";
-import { useToday } from "@/hooks/use-signed-in";
+import type { ScreenProps } from "@/hooks/use-screens";
 import { toast } from "@/lib/feedback";
-import { describeFailure } from "@/lib/i18n/failures";
-import { dotted, showDate } from "@/lib/i18n/format";
-import { expiryOf, FILE_EXTENSIONS } from "@shared/rules/documents";
-import { APPROVAL, rejection } from "@shared/rules/review";
+import { dotted } from "@/lib/i18n/format";
 import type { Assignment } from "@shared/schemas/orders";
-import type { WorkerDocument } from "@shared/schemas/worker-files";
 
 function Verdict({ assignment: { id, updatedAt } }: { assignment: Assignment }) {
   const { t } = useTranslation();
-  const [isRejecting, setRejecting] = useState(false);
-  const [reason, setReason] = useState("");
-  const [reasonError, setReasonError] = useState<string>();
-  const { leaveSaved } = useLeaveGuard(isRejecting && reason.trim() !== "");
-  const decide = useCandidateDecision({ id, updatedAt }, () => {
+  const [reason, setReason] = useState<string>();
+  const { leaveSaved } = useLeaveGuard(Boolean(reason?.trim()));
+  const { run, isPending, error, retry } = useCandidateDecision({ id, updatedAt }, () => {
     toast(t("saved"));
     leaveSaved();
   });
-
-  function reject() {
-    try {
-      decide.run(rejection(reason));
-      setReasonError(undefined);
-    } catch (error) {
-      setReasonError(describeFailure(error));
-    }
-  }
-
   return (
     <>
-      {isRejecting && (
-        <Field
-          multiline
-          autoFocus
-          label={t("review.reason")}
-          value={reason}
-          onChangeText={setReason}
-          error={reasonError}
-        />
-      )}
-      <Failure error={decide.error} onRetry={decide.retry} />
-      {isRejecting ? (
-        <ButtonRow>
-          <Button
-            look="outline"
-            label={t("cancel")}
-            disabled={decide.isPending}
-            onPress={() => setRejecting(false)}
-            className="grow"
-          />
-          <Button
-            look="danger"
-            label={t("review.reject")}
-            busy={decide.isPending}
-            onPress={reject}
-            className="grow"
-          />
-        </ButtonRow>
+      <Failure error={error} onRetry={retry} />
+      {reason === undefined ? (
+        <DecisionButtons onReject={() => setReason("")} onDecide={run} isBusy={isPending} />
       ) : (
-        <ButtonRow>
-          <Button
-            look="danger"
-            label={t("review.reject")}
-            disabled={decide.isPending}
-            onPress={() => setRejecting(true)}
-            className="grow"
-          />
-          <Button
-            look="approve"
-            label={t("review.approve")}
-            busy={decide.isPending}
-            onPress={() => decide.run(APPROVAL)}
-            className="grow"
-          />
-        </ButtonRow>
+        <ReasonForm reason={reason} onReason={setReason} onDecide={run} isBusy={isPending} />
       )}
     </>
   );
 }
 
-function Certificate({
-  certificate: { name, fileUrl, fileType, expiresOn },
-}: {
-  certificate: WorkerDocument;
-}) {
-  const { t } = useTranslation();
-  const screens = useScreens();
-  const expiry = expiryOf(expiresOn, useToday());
-  const file = { url: fileUrl, name: `${name}.${FILE_EXTENSIONS[fileType]}`, type: fileType };
-  return (
-    <LinkCard onPress={() => screens.navigate("FileViewer", { title: name, file })}>
-      <CardTitle title={name} lines={[expiresOn && t("documents.expires", { date: showDate(expiresOn) })]}>
-        {expiry && <StatusPill status={expiry} />}
-      </CardTitle>
-    </LinkCard>
-  );
-}
-
-export function CandidateReview({ route }: ScreenProps<"CandidateReview">) {
+export function CandidateReview({ route, navigation }: ScreenProps<"CandidateReview">) {
   const { t } = useTranslation();
   const candidate = useCandidate(route.params.id);
   const nothing = <Hint>{t("profile.nothing")}</Hint>;
@@ -134,7 +59,11 @@ export function CandidateReview({ route }: ScreenProps<"CandidateReview">) {
             <Section title={t("candidate.certificates")}>
               {certificates.length
                 ? certificates.map((certificate) => (
-                    <Certificate key={certificate.id} certificate={certificate} />
+                    <DocumentCard
+                      key={certificate.id}
+                      document={certificate}
+                      onPress={() => navigation.navigate("FileViewer", viewOf(certificate))}
+                    />
                   ))
                 : nothing}
             </Section>

@@ -12,7 +12,9 @@ import { signIn } from "@/lib/session/session";
 import type { SessionState } from "@/lib/session/session-state";
 import { COMPANY_CODE, normalCompanyCode } from "@shared/rules/sign-in";
 
-export function SignIn({ start }: { start: Extract<SessionState, { phase: "signedOut" }> }) {
+type Props = { start: Extract<SessionState, { phase: "signedOut" }>; onBegin(): void };
+
+export function SignIn({ start, onBegin }: Props) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState({
     companyCode: start.companyCode,
@@ -37,6 +39,7 @@ export function SignIn({ start }: { start: Extract<SessionState, { phase: "signe
     label: t(`signIn.${name}`),
     value: typed[name],
     error: wasTried ? errors[name] : undefined,
+    onFocus: onBegin,
     onChangeText: (text: string) => setTyped((before) => ({ ...before, [name]: text })),
   });
 

@@ -5,34 +5,42 @@ import { EntryCard } from "@/components/hours/entry-card";
 import { EntryForm, type FormEntry } from "@/components/hours/entry-form";
 import { describeValues } from "@/components/hours/entry-remarks";
 import { Button } from "@/components/ui/button";
+import { Card, CardTitle } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
 import { Page } from "@/components/ui/page";
 import { EmptyState, LoadState } from "@/components/ui/states";
 import { useDrafts, useDraftStore } from "@/hooks/use-drafts";
 import { useDayHours } from "@/hooks/use-hours";
 import { useOwnAssignments } from "@/hooks/use-orders";
-import type { ScreenProps } from "@/hooks/use-screens";
+import type { ScreenProps, Screens } from "@/hooks/use-screens";
 import { useMonthShifts } from "@/hooks/use-shifts";
 import { useToday } from "@/hooks/use-signed-in";
 import type { ShownEntry } from "@/lib/drafts/shown-entries";
 import { suggestEntry } from "@/lib/drafts/suggestion";
+import { dotted, showTimes } from "@/lib/i18n/format";
+import { isEditable } from "@shared/rules/entry-states";
 import { monthOf } from "@shared/rules/wall-clock";
 import type { Assignment } from "@shared/schemas/orders";
 import type { Shift } from "@shared/schemas/shifts";
 
-function Day({
-  date,
-  known,
-}: {
-  date: string;
+type Props = Screens["DayEntry"] & {
   known: { assignments: Assignment[]; shifts: Shift[]; entries: ShownEntry[] };
-}) {
+};
+
+function Day({ date, entryId, known }: Props) {
   const { t } = useTranslation();
   const [isFuture, { losses }, store] = [date > useToday(), useDrafts(), useDraftStore()];
   const own = known.entries.filter((entry) => entry.workDate === date);
   const suggestion = isFuture ? undefined : suggestEntry(date, known);
   const newEntry = () => suggestion && { ...suggestion, id: randomUUID(), seen: null };
-  const [open, setOpen] = useState<FormEntry | undefined>(() => (own.length ? undefined : newEntry()));
+  const [open, setOpen] = useState<FormEntry | undefined>(() => {
+    const editable = own.filter(({ status }) => isEditable(status));
+    if (entryId) return editable.find(({ id }) => id === entryId);
+    // The second half of a split shift is as quick to register as the first.
+    const isDue = !own.length || (suggestion?.source === "shift" && !editable.length);
+    return isDue ? newEntry() : undefined;
+  });
+  const planned = isFuture ? known.shifts.filter((shift) => shift.workDate === date) : [];
   return (
     <>
       {losses
@@ -56,6 +64,14 @@ function Day({
       {!open && suggestion && (
         <Button look="outline" icon="plus" label={t("day.add")} onPress={() => setOpen(newEntry())} />
       )}
+      {planned.map((shift) => (
+        <Card key={shift.id}>
+          <CardTitle
+            title={t("day.planned", { times: showTimes(shift) })}
+            lines={[dotted(shift.orderTitle, shift.site)]}
+          />
+        </Card>
+      ))}
       {!suggestion && !own.length && (
         <EmptyState
           icon="calendar"
@@ -89,7 +105,7 @@ export function DayEntry({ route }: ScreenProps<"DayEntry">) {
       {assignments.data && isReady && (
         <Day
           key={date}
-          date={date}
+          {...route.params}
           known={{ assignments: assignments.data, shifts: shifts.data ?? [], entries }}
         />
       )}

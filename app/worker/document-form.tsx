@@ -7,6 +7,7 @@ import { Failure } from "@/components/ui/notice";
 import { Page } from "@/components/ui/page";
 import { useSavingForm } from "@/hooks/use-saving-form";
 import { DeleteButton } from "@/components/profile/delete-button";
+import { viewOf } from "@/components/profile/document-card";
 import { Button, ButtonRow } from "@/components/ui/button";
 import { Picker } from "@/components/ui/choices";
 import { DateField } from "@/components/ui/date-field";
@@ -19,8 +20,7 @@ import type { ScreenProps } from "@/hooks/use-screens";
 import { useApi } from "@/hooks/use-signed-in";
 import type { LocalFile } from "@/lib/device/files";
 import { pickDocument, pickPhoto } from "@/lib/device/pickers";
-import { FILE_EXTENSIONS } from "@shared/rules/documents";
-import { documentInput, type WorkerDocument } from "@shared/schemas/worker-files";
+import { documentInput } from "@shared/schemas/worker-files";
 import { DOCUMENT_TYPES } from "@shared/vocabulary";
 
 export function DocumentForm({ route, navigation }: ScreenProps<"DocumentForm">) {
@@ -30,7 +30,7 @@ export function DocumentForm({ route, navigation }: ScreenProps<"DocumentForm">)
   const { document } = route.params;
   const [id] = useState(() => document?.id ?? randomUUID());
   const [file, setFile] = useState<LocalFile>();
-  const { control, setValue, submit, isSaving, failure, leaveSaved } = useSavingForm({
+  const { control, getValues, setValue, submit, isSaving, failure, leaveSaved } = useSavingForm({
     schema: documentInput,
     start: {
       type: document?.type ?? "certificate",
@@ -44,18 +44,15 @@ export function DocumentForm({ route, navigation }: ScreenProps<"DocumentForm">)
     hasUnsavedFile: Boolean(file),
   });
   const choose = useAction((pick: typeof pickDocument) => pick(), {
-    onDone(picked) {
+    onDone(picked, pick) {
       if (!picked) return;
       setFile(picked);
       // Any text satisfies the field until the upload gives the file an address.
       setValue("fileUrl", picked.type, { shouldValidate: true });
+      if (pick === pickDocument && !getValues("name"))
+        setValue("name", picked.name.replace(/\.\w+$/, ""), { shouldValidate: true });
     },
   });
-  const open = ({ name, fileUrl, fileType }: WorkerDocument) =>
-    navigation.navigate("FileViewer", {
-      title: name,
-      file: { url: fileUrl, name: `${name}.${FILE_EXTENSIONS[fileType]}`, type: fileType },
-    });
   const types = DOCUMENT_TYPES.map((value) => ({ value, label: t(`documentType.${value}`) }));
 
   return (
@@ -74,7 +71,7 @@ export function DocumentForm({ route, navigation }: ScreenProps<"DocumentForm">)
                   look="outline"
                   icon="file-text"
                   label={t("documents.open")}
-                  onPress={() => open(document)}
+                  onPress={() => navigation.navigate("FileViewer", viewOf(document))}
                 />
               )}
               <ButtonRow>

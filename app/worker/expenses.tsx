@@ -1,8 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { ExpenseTitle } from "@/components/expenses/expense-title";
 import { ReceiptLink } from "@/components/expenses/receipt-link";
 import { Button } from "@/components/ui/button";
-import { Card, CardTitle } from "@/components/ui/card";
+import { Card } from "@/components/ui/card";
 import { Segments } from "@/components/ui/choices";
 import { ListPage } from "@/components/ui/list-page";
 import { Notice } from "@/components/ui/notice";
@@ -10,7 +11,6 @@ import { PageTitle } from "@/components/ui/page";
 import { StatusPill } from "@/components/ui/status";
 import { useExpenses } from "@/hooks/use-expenses";
 import { useScreens } from "@/hooks/use-screens";
-import { dotted, showDate, showMoney } from "@/lib/i18n/format";
 import type { Expense } from "@shared/schemas/expenses";
 import { REVIEW_STATUSES, type ReviewStatus } from "@shared/vocabulary";
 
@@ -22,15 +22,9 @@ function OwnExpense({ expense }: { expense: Expense }) {
   const { reviewerName: name } = expense;
   return (
     <Card testID="expense">
-      <CardTitle
-        title={showMoney(expense)}
-        lines={[
-          dotted(showDate(expense.expenseDate), t(`category.${expense.category}`), expense.orderTitle),
-          expense.description,
-        ]}
-      >
+      <ExpenseTitle expense={expense}>
         <StatusPill status={expense.status} />
-      </CardTitle>
+      </ExpenseTitle>
       {expense.status === "rejected" && (
         <Notice
           tone="error"

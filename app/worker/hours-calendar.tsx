@@ -3,8 +3,9 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { Attention, SubmitDrafts } from "@/components/hours/attention";
+import { Attention } from "@/components/hours/attention";
 import { MonthGrid } from "@/components/hours/month-grid";
+import { SubmitDrafts } from "@/components/hours/submit-drafts";
 import { IssuedPasswordLink } from "@/components/settings/issued-password-link";
 import { IconButton } from "@/components/ui/button";
 import { Notice, Remark } from "@/components/ui/notice";
@@ -38,7 +39,7 @@ export function HoursCalendar({ route, navigation }: BottomTabScreenProps<Tabs, 
     .runOnJS(true)
     .activeOffsetX([-40, 40])
     .failOffsetY([-20, 20])
-    .onEnd(({ translationX }) => step(translationX < 0 ? 1 : -1));
+    .onEnd(({ translationX }, isCompleted) => isCompleted && step(translationX < 0 ? 1 : -1));
 
   return (
     <Page
@@ -67,6 +68,7 @@ export function HoursCalendar({ route, navigation }: BottomTabScreenProps<Tabs, 
         }))}
       />
       <Attention />
+      <SubmitDrafts key={month} drafts={own.filter((entry) => entry.status === "draft")} />
       {query.isPaused && !query.data ? (
         <Notice tone="warning" icon="cloud-off" text={t("calendar.notCached")} />
       ) : (
@@ -84,7 +86,6 @@ export function HoursCalendar({ route, navigation }: BottomTabScreenProps<Tabs, 
         </View>
       </GestureDetector>
       {plannedDates.size > 0 && <Remark icon="plus-circle" tone="quiet" text={t("calendar.planned")} />}
-      <SubmitDrafts key={month} drafts={own.filter((entry) => entry.status === "draft")} />
       {query.data && !own.length && (
         <EmptyState icon="clock" title={t("calendar.empty")} hint={t("calendar.emptyHint")} />
       )}

@@ -1,16 +1,15 @@
 import { useTranslation } from "react-i18next";
+import { DocumentCard } from "@/components/profile/document-card";
 import { Button, IconButton } from "@/components/ui/button";
 import { Card, CardTitle, LinkCard, Section } from "@/components/ui/card";
 import { Page, PageTitle } from "@/components/ui/page";
 import { Loaded } from "@/components/ui/states";
-import { StatusPill } from "@/components/ui/status";
 import { Hint, Text } from "@/components/ui/text";
 import { useCvEntries, useDocuments } from "@/hooks/use-profile";
 import { useScreens } from "@/hooks/use-screens";
-import { useSignedIn, useToday } from "@/hooks/use-signed-in";
-import { dotted, showDate, showPeriod } from "@/lib/i18n/format";
-import { expiryOf } from "@shared/rules/documents";
-import type { CvEntry, WorkerDocument } from "@shared/schemas/worker-files";
+import { useSignedIn } from "@/hooks/use-signed-in";
+import { showPeriod } from "@/lib/i18n/format";
+import type { CvEntry } from "@shared/schemas/worker-files";
 import { CV_KINDS } from "@shared/vocabulary";
 
 function CvSection({ kind, entries }: { kind: CvEntry["kind"]; entries: CvEntry[] }) {
@@ -34,28 +33,6 @@ function CvSection({ kind, entries }: { kind: CvEntry["kind"]; entries: CvEntry[
         onPress={() => screens.navigate("CvEntryForm", { kind })}
       />
     </Section>
-  );
-}
-
-function DocumentCard({ document }: { document: WorkerDocument }) {
-  const { t } = useTranslation();
-  const screens = useScreens();
-  const { name, type, expiresOn } = document;
-  const expiry = expiryOf(expiresOn, useToday());
-  return (
-    <LinkCard onPress={() => screens.navigate("DocumentForm", { document })}>
-      <CardTitle
-        title={name}
-        lines={[
-          dotted(
-            t(`documentType.${type}`),
-            expiresOn && t("documents.expires", { date: showDate(expiresOn) }),
-          ),
-        ]}
-      >
-        {expiry && <StatusPill status={expiry} />}
-      </CardTitle>
-    </LinkCard>
   );
 }
 
@@ -93,7 +70,13 @@ export function Profile() {
         <Loaded query={documents}>
           {(all) =>
             all.length ? (
-              all.map((one) => <DocumentCard key={one.id} document={one} />)
+              all.map((document) => (
+                <DocumentCard
+                  key={document.id}
+                  document={document}
+                  onPress={() => screens.navigate("DocumentForm", { document })}
+                />
+              ))
             ) : (
               <Hint>{t("profile.nothing")}</Hint>
             )

@@ -1,20 +1,24 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDrafts, useDraftStore } from "@/hooks/use-drafts";
-import { useRejectedEntries, useSubmitDrafts } from "@/hooks/use-hours";
+import { useRejectedEntries } from "@/hooks/use-hours";
 import { useScreens } from "@/hooks/use-screens";
-import type { ShownEntry } from "@/lib/drafts/shown-entries";
-import { confirm } from "@/lib/feedback";
-import { dotted, showDate, showHours, showTimes } from "@/lib/i18n/format";
-import { totalHours } from "@shared/rules/totals";
+import { showDate } from "@/lib/i18n/format";
 import { Button, ButtonRow } from "../ui/button";
-import { Failure, Notice, Remark } from "../ui/notice";
+import { Notice, Remark } from "../ui/notice";
+
+// A rejected entry cannot be deleted, so over the years they would push the calendar off the screen.
+const NEWEST_DAYS = 2;
 
 function DayLinks({ entries }: { entries: { workDate: string }[] }) {
+  const { t } = useTranslation();
   const screens = useScreens();
-  const dates = [...new Set(entries.map((entry) => entry.workDate))];
+  const [showsAll, setShowsAll] = useState(false);
+  const dates = [...new Set(entries.map((entry) => entry.workDate))].sort().reverse();
+  const shown = showsAll ? dates : dates.slice(0, NEWEST_DAYS);
   return (
     <ButtonRow>
-      {dates.map((date) => (
+      {shown.map((date) => (
         <Button
           key={date}
           look="chip"
@@ -22,6 +26,9 @@ function DayLinks({ entries }: { entries: { workDate: string }[] }) {
           onPress={() => screens.navigate("DayEntry", { date })}
         />
       ))}
+      {shown.length < dates.length && (
+        <Button look="link" label={t("showAll")} onPress={() => setShowsAll(true)} />
+      )}
     </ButtonRow>
   );
 }
@@ -53,46 +60,6 @@ export function Attention() {
         </Notice>
       )}
       {drafts.length > 0 && <Remark icon="upload-cloud" text={t("sync.count", { count: drafts.length })} />}
-    </>
-  );
-}
-
-export function SubmitDrafts({ drafts }: { drafts: ShownEntry[] }) {
-  const { t } = useTranslation();
-  const { run, data, error, retry, isPending } = useSubmitDrafts();
-  const label = t("calendar.submitAll", { count: drafts.length });
-  async function ask() {
-    if (
-      await confirm({
-        title: `${label}?`,
-        body: t("calendar.submitAllBody", { hours: showHours(totalHours(drafts)) }),
-        confirm: t("submit"),
-      })
-    )
-      run(drafts);
-  }
-  return (
-    <>
-      {drafts.length > 0 && <Button icon="send" label={label} onPress={ask} busy={isPending} />}
-      <Failure error={error} onRetry={retry} />
-      {data && (
-        <Notice
-          role="alert"
-          text={t("calendar.submitResult", {
-            done: data.filter(({ code }) => !code).length,
-            total: data.length,
-          })}
-        >
-          {data.map(({ entry, code }) => (
-            <Remark
-              key={entry.id}
-              icon={code ? "x" : "check"}
-              tone={code ? "rejected" : "approved"}
-              text={dotted(showDate(entry.workDate, "day"), showTimes(entry), code && t(`error.${code}`))}
-            />
-          ))}
-        </Notice>
-      )}
     </>
   );
 }

@@ -29,7 +29,7 @@ export function EntryCard({
       <EntryRemarks entry={entry} />
       {rejectReason ? <Notice tone="error" title={t("day.rejected")} text={rejectReason} /> : null}
       {problem && <Remark tone="rejected" text={t("sync.refused", { reason: t(`error.${problem}`) })} />}
-      {!problem && isEditable(status) && (
+      {!problem && (status === "draft" || !isSynced) && (
         <Remark
           icon="cloud"
           tone={isSynced ? "quiet" : "pending"}

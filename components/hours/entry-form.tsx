@@ -10,6 +10,7 @@ import { dotted, showDate, showHours, showTimes } from "@/lib/i18n/format";
 import { LIMITS } from "@shared/limits";
 import { covers } from "@shared/rules/assignments";
 import { leavesShortRest, measure } from "@shared/rules/hours";
+import { id as recordId } from "@shared/schemas/fields";
 import { entryValues } from "@shared/schemas/hours";
 import type { Assignment } from "@shared/schemas/orders";
 import { Button, ButtonRow } from "../ui/button";
@@ -30,6 +31,8 @@ type Props = {
   onClose(): void;
 };
 
+const entryInTheWay = entryValues.extend({ id: recordId });
+
 const TIME_FIELDS = [
   ["startTime", "day.start"],
   ["endTime", "day.end"],
@@ -45,7 +48,7 @@ export function EntryForm({ entry, known, onClose }: Props) {
     useEntryForm(entry, known, onClose),
   ];
   const { typed, refusal, measurable, runningStep } = form;
-  const other = entryValues.safeParse(refusal?.details.current).data;
+  const other = entryInTheWay.safeParse(refusal?.details.current).data;
   const wrongField = refusal?.details.field;
   const measured = measurable && { id: entry.id, ...measurable, ...measure(zone, measurable) };
   const options = known.assignments
@@ -113,7 +116,7 @@ export function EntryForm({ entry, known, onClose }: Props) {
         <Button
           look="chip"
           label={t("day.openOverlap")}
-          onPress={() => screens.push("DayEntry", { date: other.workDate })}
+          onPress={() => screens.push("DayEntry", { date: other.workDate, entryId: other.id })}
         />
       )}
       <CardTitle title={t("day.total")}>

@@ -41,8 +41,9 @@ function DayCell({ date, month, today, entries, plannedDates, onOpen }: Props & 
       aria-label={spoken.filter(Boolean).join(", ")}
       onPress={() => onOpen(date)}
       className={clsx(
+        // The edge is in the page's colour, so that days stand apart and each is still 44 wide to tap.
         "min-h-[60px] flex-1 items-center gap-0.5 rounded-field border py-1 active:opacity-70",
-        date === today ? "border-brand" : "border-transparent",
+        date === today ? "border-brand" : "border-page",
         isInMonth && "bg-card",
       )}
     >
@@ -51,7 +52,7 @@ function DayCell({ date, month, today, entries, plannedDates, onOpen }: Props & 
       </Text>
       <View className="flex-row items-center gap-0.5">
         {status && <StatusDot status={status} />}
-        {isPlanned && <Icon name="plus-circle" colour="brand" size={16} />}
+        {isPlanned && <Icon name="plus-circle" colour={date <= today ? "brand" : "quiet"} size={16} />}
       </View>
       {hours > 0 && (
         <Text {...IN_GRID} kind="tiny">
@@ -67,7 +68,7 @@ export function MonthGrid(props: Props) {
   const weeks = weeksOfMonth(props.month);
   return (
     <View className="-mx-2.5 gap-1">
-      <View aria-hidden className="flex-row">
+      <View aria-hidden className="flex-row border-b border-rule pb-1">
         {weeks[0]?.dates.map((date) => (
           <View key={date} className="flex-1">
             <Text {...IN_GRID} kind="tiny" tone="quiet">

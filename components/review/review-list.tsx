@@ -23,7 +23,7 @@ type Props<Item extends Pending> = {
   kind: "hours" | "expenses";
   list: PagedList<Item>;
   header: ReactNode;
-  reasons?: string[];
+  commonReasons?: string[];
   total(items: Item[]): string;
   nameOf(item: Item): string;
   renderItem(item: Item, checkbox: ReactNode): ReactNode;
@@ -34,7 +34,7 @@ export function ReviewList<Item extends Pending>({
   kind,
   list,
   header,
-  reasons = [],
+  commonReasons,
   total,
   nameOf,
   renderItem,
@@ -71,31 +71,32 @@ export function ReviewList<Item extends Pending>({
         <Checkbox
           label={t("inbox.selectOne", { name: nameOf(row) })}
           isOn={isSelected(row)}
-          onChange={(isOn) => review.select([row], isOn)}
+          onChange={() => review.toggle([row])}
         />
       );
       return (
         <Card testID="pending" isSelected={isSelected(row)}>
           {renderItem(row, checkbox)}
-          <DecisionControls review={review} item={row} reasons={reasons} />
+          <DecisionControls review={review} item={row} commonReasons={commonReasons} />
         </Card>
       );
     }
     const { group } = row;
     const name = group[0]?.workerName ?? "";
+    const selectedCount = group.filter(isSelected).length;
+    // Part of a worker's entries would pass for their total.
+    const summary = list.isComplete && dotted(count(group), total(group));
     return (
       <View className="flex-row items-center gap-3 pr-4 pt-2">
         <View className="flex-1">
-          <CardTitle
-            title={name}
-            lines={[list.isComplete ? dotted(count(group), total(group)) : t("loading")]}
-          />
+          <CardTitle title={name} lines={[summary || t("inbox.partial")]} />
         </View>
         <Checkbox
           label={t("inbox.selectWorker", { name })}
           disabled={!list.isComplete}
-          isOn={group.some(isSelected)}
-          onChange={(isOn) => review.select(group, isOn)}
+          isOn={selectedCount === group.length}
+          isMixed={selectedCount > 0}
+          onChange={() => review.toggle(group)}
         />
       </View>
     );
@@ -139,10 +140,15 @@ export function ReviewList<Item extends Pending>({
         <View className="gap-2 border-t border-rule bg-page p-3">
           <Failure error={bulk.error} onRetry={approveChosen} />
           <ButtonRow>
-            <Button look="outline" label={t("inbox.clear")} onPress={() => review.selectOnly([])} />
+            <Button
+              look="outline"
+              className="grow"
+              label={t("inbox.clear")}
+              onPress={() => review.selectOnly([])}
+            />
             <Button
               look="approve"
-              className="grow"
+              className="grow-[4]"
               label={t("inbox.approveSelected", { count: chosen.length })}
               busy={bulk.isPending}
               onPress={approveChosen}

@@ -11,6 +11,7 @@ import { Field, PasswordField } from "@/components/ui/field";
 import { Failure } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { toastFailure, useAction } from "@/hooks/use-action";
+import { useLeaveGuard } from "@/hooks/use-leave-guard";
 import { PROFILE_KEY } from "@/hooks/use-profile";
 import { useApi, useSignedIn } from "@/hooks/use-signed-in";
 import { toast } from "@/lib/feedback";
@@ -125,8 +126,14 @@ export function FirstCode({
   );
 }
 
-export function RecoveryCodes({ codes, onDone }: { codes: string[]; onDone(): void }) {
+export function RecoveryCodes({ codes }: { codes: string[] }) {
   const { t } = useTranslation();
+  const { leaveSaved } = useLeaveGuard(true, {
+    title: t("twoFactor.recovery"),
+    body: t("twoFactor.recoveryBody"),
+    confirm: t("twoFactor.done"),
+    cancel: t("cancel"),
+  });
   const lines = codes.join("\n");
   return (
     <Card>
@@ -135,7 +142,7 @@ export function RecoveryCodes({ codes, onDone }: { codes: string[]; onDone(): vo
         {lines}
       </Text>
       <Button look="outline" icon="copy" label={t("copy")} onPress={() => copy(lines)} />
-      <Button label={t("twoFactor.done")} onPress={onDone} />
+      <Button label={t("twoFactor.done")} onPress={leaveSaved} />
     </Card>
   );
 }

@@ -79,12 +79,14 @@ export function Picker<Value extends string>({ options, value, onChange, ...labe
 
 type Switchable = { label: string; isOn: boolean; onChange(isOn: boolean): unknown; disabled?: boolean };
 
-export function Checkbox({ label, isOn, onChange, disabled }: Switchable) {
+/** `isMixed` is for a box that stands for several others, some of them ticked. */
+export function Checkbox({ label, isOn, isMixed, onChange, disabled }: Switchable & { isMixed?: boolean }) {
+  const isFilled = isOn || isMixed;
   return (
     <Pressable
       role="checkbox"
       aria-label={label}
-      aria-checked={isOn}
+      aria-checked={isOn || (isMixed ? "mixed" : false)}
       disabled={disabled}
       onPress={() => onChange(!isOn)}
       className={clsx(
@@ -95,10 +97,10 @@ export function Checkbox({ label, isOn, onChange, disabled }: Switchable) {
       <View
         className={clsx(
           "h-6 w-6 items-center justify-center rounded-box border-2",
-          isOn ? "border-brand bg-brand" : "border-edge",
+          isFilled ? "border-brand bg-brand" : "border-edge",
         )}
       >
-        {isOn && <Icon name="check" colour="on-fill" size={16} />}
+        {isFilled && <Icon name={isOn ? "check" : "minus"} colour="on-fill" size={16} />}
       </View>
     </Pressable>
   );

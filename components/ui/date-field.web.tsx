@@ -12,7 +12,7 @@ export function DateField({ value, onChangeText, latest, label, error, hint }: D
         value={value}
         max={latest}
         onChange={(event) => onChangeText(event.target.value)}
-        className={clsx(inputBox(Boolean(error)), "w-full min-w-0 px-3 font-sans text-body text-ink")}
+        className={clsx(inputBox(Boolean(error)), "w-full min-w-0 px-3 font-system text-body text-ink")}
       />
     </Labelled>
   );

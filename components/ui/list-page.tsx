@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { clsx } from "clsx";
 import { useCallback, type ReactNode } from "react";
 import { View } from "react-native";
 import { useRefreshing } from "@/hooks/use-refreshing";
@@ -43,7 +44,7 @@ export function ListPage<Row extends { id: string | number }>({
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
-          <View className="gap-3 p-4 pb-3">
+          <View className={clsx("gap-3 px-4", header ? "pb-3 pt-4" : "py-2")}>
             {header}
             <OfflineBanner />
             <LoadState query={list} />

@@ -49,3 +49,5 @@ export function startSentry(dsn: string, overrides?: Sentry.ReactNativeOptions):
     ...overrides,
   });
 }
+
+export const captureCrash = (error: unknown) => Sentry.captureException(error);

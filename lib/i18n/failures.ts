@@ -6,7 +6,9 @@ import { t } from ".";
 export function describeFailure(error: unknown): string {
   if (error instanceof Unanswered) return t(error.reason === "offline" ? "offline" : "error.unavailable");
   if (!isRefusal(error)) return t("error.unexpected");
-  const { retryAfterSeconds } = error.details;
+  const { retryAfterSeconds, field } = error.details;
+  // Someone who is signed in gives only their password.
+  if (error.code === "wrong_credentials" && field) return t("field.password");
   return retryAfterSeconds
     ? t("error.wait", { count: Math.ceil(retryAfterSeconds / 60) })
     : t(`error.${error.code}`);

@@ -17,6 +17,7 @@ export const common = {
   copy: ["Copy", "Kopiér"],
   copied: ["Copied", "Kopieret"],
   all: ["All", "Alle"],
+  showAll: ["Show all", "Vis alle"],
   date: ["Date", "Dato"],
   from: ["From {{date}}", "Fra {{date}}"],
   assignment: ["Assignment", "Opgave"],

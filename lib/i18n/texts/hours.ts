@@ -92,5 +92,4 @@ export const hours = {
   "history.rejected": ["Rejected", "Afvist"],
   "history.deleted": ["Deleted", "Slettet"],
   "overview.title": ["Hours overview", "Timeoversigt"],
-  "overview.earlier": ["Show earlier months", "Vis tidligere måneder"],
 } as const;
