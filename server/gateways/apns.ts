@@ -21,10 +21,11 @@ function openProvider(keyFile: string, settings: Settings) {
 export function apnsGateway(keyFile: string, settings: Settings): PushGateway {
   const provider = openProvider(keyFile, settings);
   return {
-    async send(token, { title, text, target }) {
+    async send(token, { id, title, text, target }) {
       const notification = new apn.Notification({
         topic: settings.APNS_TOPIC,
         pushType: "alert",
+        collapseId: id,
         alert: { title, body: text },
         sound: "default",
         expiry: Math.floor((Date.now() + LIMITS.reminderHours * HOUR_MS) / SECOND_MS),

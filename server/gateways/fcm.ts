@@ -70,9 +70,9 @@ export async function fcmGateway(accountFile: string, origin: string): Promise<P
   });
 
   return {
-    async send(token, { title, text, target }) {
+    async send(token, { id, title, text, target }) {
       // These are the names that expo-notifications reads.
-      const data = { title, message: text, body: JSON.stringify(target), channelId: PUSH_CHANNEL };
+      const data = { title, message: text, body: JSON.stringify(target), channelId: PUSH_CHANNEL, tag: id };
       const android = { priority: "HIGH", ttl: `${LIMITS.reminderHours * 3600}s` };
       const reply = await post(sendUrl, JSON.stringify({ message: { token, data, android } }), {
         authorization: `Bearer ${await bearer.fetch("token")}`,

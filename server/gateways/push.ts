@@ -2,7 +2,8 @@ import type { PushTarget } from "@shared/schemas/account";
 import type { PushPlatform } from "@shared/vocabulary";
 import type { Settings } from "../config/settings";
 
-export type Push = { title: string; text: string; target: PushTarget };
+/** A phone shows one push for each `id`, so one that is sent again replaces itself. */
+export type Push = { id: string; title: string; text: string; target: PushTarget };
 
 export type PushOutcome =
   | { result: "sent" | "unregistered" }

@@ -63,12 +63,12 @@ export type Notice = News & { to: string };
 
 export type Reminder = { shiftId: string; startsAt: string };
 
-export type Delivery = News & { sessionId: string; postponed?: number };
+export type Delivery = News & { sessionId: string; postponed?: number; firstJobId?: string };
 
 export const preferenceFor = ({ kind }: News) =>
   KINDS[kind].screen === "shifts" ? "shiftReminders" : "approvalUpdates";
 
-export function composePush({ kind, date, time }: News, language: Language): Push {
+export function composePush({ kind, date, time }: News, language: Language): Omit<Push, "id"> {
   const {
     screen,
     [language]: [title, text],

@@ -65,7 +65,7 @@ function isStillTrue(db: Database, { kind, date, time, postponed }: Delivery) {
   );
 }
 
-export async function deliver(ctx: Context, delivery: Delivery): Promise<void> {
+export async function deliver(ctx: Context, delivery: Delivery, jobId: string): Promise<void> {
   const [device] = await ctx.db
     .select({ token: sessions.pushToken, platform: sessions.pushPlatform, language: users.language })
     .from(sessions)
@@ -80,7 +80,8 @@ export async function deliver(ctx: Context, delivery: Delivery): Promise<void> {
     );
   if (!device) return;
   const { token, platform } = device;
-  const push = composePush(delivery, device.language);
+  const { postponed = 0, firstJobId = jobId } = delivery;
+  const push = { ...composePush(delivery, device.language), id: firstJobId };
   // Browsers have no token, so the demo prints what a phone would have got.
   if (ctx.isDemo) console.log(`Push: ${push.title}. ${push.text}`);
   const gateway = platform && ctx.push[platform];
@@ -92,10 +93,10 @@ export async function deliver(ctx: Context, delivery: Delivery): Promise<void> {
   } else if (outcome.result === "refused") {
     log.warn("A push was refused", { platform, reason: outcome.reason });
   } else if (outcome.result === "retry") {
-    const { postponed = 0 } = delivery;
     if (postponed >= MOST_POSTPONEMENTS) return void log.warn("A push was given up", { platform });
     const waitSeconds = Math.max(outcome.afterSeconds ?? 0, 15 * 2 ** postponed);
     const startAfter = new Date(Date.now() + waitSeconds * SECOND_MS);
-    await ctx.queue.add([{ name: "delivery", data: { ...delivery, postponed: postponed + 1 }, startAfter }]);
+    const data = { ...delivery, postponed: postponed + 1, firstJobId };
+    await ctx.queue.add([{ name: "delivery", data, startAfter }]);
   }
 }

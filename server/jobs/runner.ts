@@ -11,7 +11,7 @@ export async function runDueJobs(ctx: Context): Promise<number> {
   return (
     (await runDue("notices", ({ notices }, id) => fanOut(ctx, notices, id))) +
     (await runDue("reminder", (reminder) => remind(ctx, reminder))) +
-    (await runDue("delivery", (delivery) => deliver(ctx, delivery))) +
+    (await runDue("delivery", (delivery, id) => deliver(ctx, delivery, id))) +
     (await runDue("housekeeping", () => keepHouse(ctx)))
   );
 }

@@ -53,7 +53,11 @@ test("a new shift reaches its worker and its customer, each in their language, a
   await addShift(office, assignment, { startsAt: "2098-01-06T23:30:00Z", endsAt: "2098-01-07T07:00:00Z" });
   await server.runJobs();
 
-  const common = { target: { screen: "shifts", date: "2098-01-07" }, channel: "default" };
+  const common = {
+    target: { screen: "shifts", date: "2098-01-07" },
+    channel: "default",
+    tag: expect.any(String),
+  };
   expect([own, theirs].flatMap(fcm.pushesTo)).toEqual([
     {
       ...common,
@@ -191,6 +195,22 @@ test("a busy FCM is tried again after a wait, without repeating the push on anot
   await plan(2);
   expect(await titlesAfter("1 minute", token)).toEqual([]);
   expect([await titlesAfter("1 minute", token), await titles(tablet)]).toEqual([["Ny vagt"], ["Ny vagt"]]);
+});
+
+test("a push that is sent again has the same tag, so that it replaces itself and no other", async () => {
+  const { plan, token } = await listening();
+  fcm.failNext(token, ["INTERNAL"]);
+  await plan(2);
+  await titlesAfter("1 minute", token);
+  // As when the process dies between the send and the end of the job.
+  await server.sql(`update pgboss.job set state = 'retry' where id = (
+    select id from pgboss.job where name = 'delivery' order by created_on desc limit 1)`);
+  await server.runJobs();
+  await plan(3);
+  await server.runJobs();
+  const [first, repeat, next] = fcm.pushesTo(token).map(({ tag }) => tag);
+  expect(fcm.triedTags.filter((tag) => tag === first)).toHaveLength(3);
+  expect([repeat === first, next === first]).toEqual([true, false]);
 });
 
 test.each([

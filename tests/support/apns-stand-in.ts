@@ -12,6 +12,7 @@ const [KEY_ID, TEAM_ID, TOPIC] = ["TESTKEY123", "TESTTEAM12", "test.example.time
 
 /** APNs' reasons, each with its HTTP status. */
 const STATUSES = {
+  BadCollapseId: 400,
   BadDeviceToken: 400,
   BadExpirationDate: 400,
   InvalidPushType: 400,
@@ -54,6 +55,7 @@ export async function startApnsStandIn() {
     if (headers["apns-topic"] !== TOPIC) return "TopicDisallowed";
     if (headers["apns-push-type"] !== "alert") return "InvalidPushType";
     if (!/^\d{10}$/.test(headers["apns-expiration"])) return "BadExpirationDate";
+    if (headers["apns-collapse-id"]?.length > 64) return "BadCollapseId";
     if (!/^[0-9a-f]{64}$/.test(token)) return "BadDeviceToken";
     if (Buffer.byteLength(body) > 4096) return "PayloadTooLarge";
     return plannedFailures.get(token)?.shift();
@@ -69,7 +71,8 @@ export async function startApnsStandIn() {
     }
     // Read as expo-notifications reads it.
     const { aps, body: target } = JSON.parse(body);
-    pushes.push({ token, title: aps.alert.title, text: aps.alert.body, target });
+    const collapseId = request.headers["apns-collapse-id"];
+    pushes.push({ token, title: aps.alert.title, text: aps.alert.body, target, collapseId });
     response.writeHead(200, { "apns-id": randomUUID() }).end();
   });
   server.on("session", (session) => connections.add(session)).listen(0, "127.0.0.1");

@@ -42,7 +42,7 @@ function failure(errorCode, retryAfter) {
 /** FCM HTTP v1 and its OAuth endpoint on loopback. `settings` points a server at it. */
 export async function startFcmStandIn() {
   const { publicKey, privateKey } = generateKeyPairSync("rsa", { modulusLength: 2048 });
-  const [pushes, grants, plannedFailures] = [[], [], new Map()];
+  const [pushes, triedTags, grants, plannedFailures] = [[], [], [], new Map()];
 
   async function grant(body) {
     const form = new URLSearchParams(body);
@@ -65,6 +65,7 @@ export async function startFcmStandIn() {
     if (!message) return failure("INVALID_ARGUMENT");
     const { token, data } = message;
     const planned = plannedFailures.get(token)?.shift();
+    triedTags.push(data.tag);
     if (planned) return planned;
     // Read as expo-notifications reads it.
     pushes.push({
@@ -73,6 +74,7 @@ export async function startFcmStandIn() {
       text: data.message,
       target: JSON.parse(data.body),
       channel: data.channelId,
+      tag: data.tag,
     });
     return [200, { name: `projects/${PROJECT}/messages/${pushes.length}` }];
   }
@@ -102,9 +104,11 @@ export async function startFcmStandIn() {
 
   return {
     settings: { FCM_SERVICE_ACCOUNT_FILE: accountFile, FCM_URL: origin },
-    /** What reached a device, oldest first: token, title, text, target and channel. */
+    /** What reached a device, oldest first: token, title, text, target, channel and tag. */
     pushes,
     pushesTo: (token) => pushes.filter((push) => push.token === token),
+    /** The tag of every send, whether it got through or not. */
+    triedTags,
     /** The access tokens that work. Emptying the list revokes them. */
     grants,
     /** Answers the next sends to the token with these error codes, one each. */

@@ -36,6 +36,7 @@ test("a push reaches an iPhone, signed, with what a tap opens", async () => {
       title: "Ny vagt",
       text: "Der er planlagt en vagt tirsdag den 7. januar kl. 07:00.",
       target: { screen: "shifts", date: "2098-01-07" },
+      collapseId: expect.stringMatching(/^[0-9a-f-]{36}$/),
     },
   ]);
 });
