@@ -22,6 +22,7 @@ export const LIMITS = {
   importedWorkers: 10_000,
   pageSize: 500,
   bulkItems: 1000,
+  entriesTogether: 20,
   shiftHours: 24,
   expiryWarningDays: 30,
   attendanceDays: 7,

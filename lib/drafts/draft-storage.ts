@@ -2,7 +2,7 @@ import * as z from "zod";
 import { ERRORS, type ErrorCode } from "@shared/errors";
 import { entryValues } from "@shared/schemas/hours";
 
-// What is written here must open in every later release: add a version and migrate, never redefine one.
+// What is written here must open in every later release: add a field with a default, or a new version.
 
 const draftRecord = z.object({
   version: z.literal(1),
@@ -15,6 +15,8 @@ const draftRecord = z.object({
   seen: z.string().nullable(),
   /** Values that were sent without a reply. They are sent again before anything newer. */
   unacknowledged: entryValues.nullable(),
+  /** Values that the server has refused. A copy of the request may still be on its way, and be taken. */
+  refused: z.array(entryValues).default([]),
   isDeleted: z.boolean(),
   /** Why the server will not take it. */
   problem: z

@@ -3,10 +3,12 @@ import { isRefusal, Refusal } from "@shared/errors";
 import { isEditable } from "@shared/rules/entry-states";
 import { sameValues } from "@shared/rules/hours";
 import { parsed } from "@shared/schemas/fields";
-import { entryRecord, entryValues, type EntryValues, type TimeEntry } from "@shared/schemas/hours";
+import { entryValues, type EntryValues, type TimeEntry } from "@shared/schemas/hours";
 import type { Api } from "../api/api";
 import { oneAtATime } from "../turns";
 import { draftStorage, type KeyValueStorage, type LocalDraft, type Loss } from "./draft-storage";
+import { saveSwapped } from "./swaps";
+import { entryInTheWay, orVerdict, ownLateSave, serverWon } from "./verdicts";
 
 export type DraftState = { isLoaded: boolean; drafts: LocalDraft[]; losses: Loss[]; damagedKeys: string[] };
 
@@ -28,11 +30,8 @@ type Outcome = TimeEntry | Refusal | undefined;
 
 export type DraftStore = ReturnType<typeof createDraftStore>;
 
-/** A verdict on the entry itself. An ended session or a throttle says nothing about it. */
-const isVerdict = (error: unknown): error is Refusal =>
-  isRefusal(error) && [400, 404, 409, 422].includes(error.status);
-
-const serverWon = (refusal: Refusal) => refusal.code === "stale" || refusal.code === "wrong_state";
+/** No entry has this version, so a deletion that carries it removes nothing that the phone has not seen. */
+const NEVER_SEEN = new Date(0).toISOString();
 
 /** Holds a worker's edits on the phone until the server has them. */
 export function createDraftStore({ storage, scope, api, onServerEntry, onNews }: DraftSetting) {
@@ -68,9 +67,10 @@ export function createDraftStore({ storage, scope, api, onServerEntry, onNews }:
         id,
         seen: latestOwnVersion(id, seen),
         unacknowledged: null,
+        refused: [],
       };
-      const isUnknownToServer = base.seen === null && !base.unacknowledged;
-      if (isDeleted && isUnknownToServer) return undefined;
+      const wasNeverSent = base.seen === null && !base.unacknowledged && !base.refused.length;
+      if (isDeleted && wasNeverSent) return undefined;
       // What is stored must open again after a restart.
       return { ...base, sequence, values: parsed(entryValues, values), isDeleted, problem: null };
     });
@@ -81,7 +81,7 @@ export function createDraftStore({ storage, scope, api, onServerEntry, onNews }:
       const { drafts, losses } = state.getState();
       const draft = drafts.find((candidate) => candidate.id === id);
       if (!draft) return;
-      const current = entryRecord.safeParse(refusal.details.current).data;
+      const current = entryInTheWay(refusal);
       const agrees = draft.isDeleted ? !current : current && sameValues(current, draft.values);
       const lost: Loss[] =
         agrees || draft.isDeleted
@@ -95,15 +95,14 @@ export function createDraftStore({ storage, scope, api, onServerEntry, onNews }:
       if (!agrees) onNews({ kind: "server_won", id, workDate: draft.values.workDate });
     });
 
-  async function pushDeletion({ id, seen }: LocalDraft): Promise<void> {
-    try {
-      if (seen) await api.deleteEntry({ id, updatedAt: seen });
-    } catch (error) {
-      if (!isVerdict(error)) throw error;
-      if (serverWon(error)) return concede(id, error);
-    }
-    onServerEntry(id, undefined);
-    await change(id, (draft) => (draft?.isDeleted ? undefined : draft));
+  /** Notes that the server holds what was `sent`, and goes on with any edit made since. */
+  async function carryOn({ id, seen }: LocalDraft, stored: TimeEntry, sent: EntryValues): Promise<Outcome> {
+    if (stored.updatedAt !== seen) successors.set(`${id} ${seen}`, stored.updatedAt);
+    onServerEntry(id, stored);
+    const left = await change(id, (held) =>
+      !held || endsIn(held, sent) ? undefined : { ...held, seen: stored.updatedAt, unacknowledged: null },
+    );
+    return left ? push(id) : stored;
   }
 
   /** Sends until the server has the draft's newest values, or has said why it will not. */
@@ -114,27 +113,27 @@ export function createDraftStore({ storage, scope, api, onServerEntry, onNews }:
         held && { ...held, unacknowledged: held.unacknowledged ?? (held.isDeleted ? null : held.values) },
     );
     if (!draft) return undefined;
-    const sent = draft.unacknowledged;
-    if (!sent) return pushDeletion(draft).then(() => undefined);
-    const isNewest = (held: LocalDraft) => !held.isDeleted && sameValues(held.values, sent);
+    const { unacknowledged: sent, seen } = draft;
+    const outcome = await orVerdict<TimeEntry | void>(
+      sent
+        ? api.saveEntry(id, { ...sent, updatedAt: seen })
+        : api.deleteEntry({ id, updatedAt: seen ?? NEVER_SEEN }),
+    );
 
-    const outcome = await api.saveEntry(id, { ...sent, updatedAt: draft.seen }).catch((error: unknown) => {
-      if (isVerdict(error)) return error;
-      throw error;
-    });
-
-    if (!isRefusal(outcome)) {
-      if (outcome.updatedAt !== draft.seen) successors.set(`${id} ${draft.seen}`, outcome.updatedAt);
-      onServerEntry(id, outcome);
-      const left = await change(id, (held) =>
-        !held || isNewest(held) ? undefined : { ...held, seen: outcome.updatedAt, unacknowledged: null },
-      );
-      return left ? push(id) : outcome;
+    const late = ownLateSave(draft, outcome);
+    if (late) return carryOn(draft, late, late);
+    if (isRefusal(outcome) && serverWon(outcome)) return concede(id, outcome).then(() => outcome);
+    if (!sent || !outcome) {
+      onServerEntry(id, undefined);
+      return change(id, (held) => (held?.isDeleted ? undefined : held)).then(() => undefined);
     }
-    if (serverWon(outcome)) return concede(id, outcome).then(() => outcome);
+    if (!isRefusal(outcome)) return carryOn(draft, outcome, sent);
+
+    const refused = [...draft.refused.filter((values) => !sameValues(values, sent)), sent];
     const left = await change(
       id,
-      (held) => held && { ...held, unacknowledged: null, problem: isNewest(held) ? outcome.code : null },
+      (held) =>
+        held && { ...held, refused, unacknowledged: null, problem: endsIn(held, sent) ? outcome.code : null },
     );
     return left?.problem ? outcome : push(id);
   }
@@ -149,8 +148,8 @@ export function createDraftStore({ storage, scope, api, onServerEntry, onNews }:
   async function settleAll(): Promise<void> {
     const { drafts } = state.getState();
     for (const { id } of drafts) await settle(id);
-    const left = state.getState().drafts.length;
-    if (left > 0 && left < drafts.length) await settleAll();
+    const left = state.getState().drafts;
+    if (left.length < drafts.length || (await saveSwapped(api, left, lastOutcomes))) await settleAll();
   }
 
   return {
@@ -213,6 +212,9 @@ export function createDraftStore({ storage, scope, api, onServerEntry, onNews }:
       }),
   };
 }
+
+const endsIn = (draft: LocalDraft, values: EntryValues) =>
+  !draft.isDeleted && sameValues(draft.values, values);
 
 /** The same for a draft that is conceded twice because of a crash, and different for other values. */
 const fingerprint = ({ values }: LocalDraft) => Object.values(values).join(" ");

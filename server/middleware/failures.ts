@@ -1,6 +1,7 @@
 import type { ErrorRequestHandler } from "express";
 import { isRefusal, Refusal } from "@shared/errors";
 import { failureCode, logFailure } from "../config/log";
+import { GUARD_CODES } from "../db/guards";
 
 const UNIQUE_VIOLATION = "23505";
 const FOREIGN_KEY_VIOLATION = "23503";
@@ -39,6 +40,7 @@ export function asRefusal(error: unknown, during: string): Refusal {
   if (error instanceof URIError) return new Refusal("invalid_input", { message: "The address is not valid" });
   const code = failureCode(error) ?? "";
   if (code === UNIQUE_VIOLATION) return duplicateIn(error);
+  if (code === GUARD_CODES.erasedUser) return new Refusal("not_found");
   logFailure(during, error);
   // Ids are checked before a write, so this is a record that was removed in between.
   if (code === FOREIGN_KEY_VIOLATION) return new Refusal("not_found");

@@ -24,7 +24,7 @@ export const hoursRoutes = [
   ),
   route.put("/hours/:id", "worker", "Save an entry under an id that the caller makes", {
     params: byId,
-    body: schemas.entryInput,
+    body: schemas.entrySave,
     reply: schemas.entryRecord,
     handle: ({ ctx, caller, params, body }) => saveEntry(ctx, caller, params.id, body),
   }),

@@ -7,7 +7,6 @@ import type { Context } from "../context";
 import { keyset } from "../db/keyset";
 import { cvEntries } from "../db/schema";
 import type { Worker } from "./callers";
-import { writingFor } from "./privacy/unerased";
 
 const own = (worker: Worker) => eq(cvEntries.workerId, worker.id);
 const byTitle = keyset({ title: cvEntries.title, id: cvEntries.id });
@@ -22,13 +21,11 @@ export async function saveCvEntry(
   input: CvEntryInput,
 ): Promise<CvEntry> {
   checkDateOrder(input.fromDate, input.toDate, "toDate");
-  const [saved] = await writingFor(db, worker, (tx) =>
-    tx
-      .insert(cvEntries)
-      .values({ ...input, id, workerId: worker.id })
-      .onConflictDoUpdate({ target: cvEntries.id, set: input, setWhere: own(worker) })
-      .returning(),
-  );
+  const [saved] = await db
+    .insert(cvEntries)
+    .values({ ...input, id, workerId: worker.id })
+    .onConflictDoUpdate({ target: cvEntries.id, set: input, setWhere: own(worker) })
+    .returning();
   return found(saved);
 }
 

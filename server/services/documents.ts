@@ -8,7 +8,6 @@ import { keyset } from "../db/keyset";
 import { documents, media } from "../db/schema";
 import type { Worker } from "./callers";
 import { mediaUrl, ownUpload, removeUnattached } from "./media";
-import { writingFor } from "./privacy/unerased";
 
 const { mediaId, ...shownColumns } = getTableColumns(documents);
 
@@ -39,7 +38,7 @@ export function saveDocument(
   input: DocumentInput,
 ): Promise<WorkerDocument> {
   const { fileUrl, ...details } = input;
-  return writingFor(db, worker, async (tx) => {
+  return db.transaction(async (tx) => {
     const values = { ...details, mediaId: (await ownUpload(tx, worker, fileUrl, "fileUrl")).id };
     await tx
       .insert(documents)

@@ -13,7 +13,6 @@ import { assignments, expenses, orders, users } from "../db/schema";
 import { ownTerms } from "./assignments";
 import { scopeOf, shownName, type Caller, type Worker } from "./callers";
 import { mediaUrl, ownUpload } from "./media";
-import { writingFor } from "./privacy/unerased";
 import type { ReviewSubject } from "./review";
 import { todayIn } from "./zones";
 
@@ -55,7 +54,7 @@ export function submitExpense(
   given: ExpenseInput,
 ): Promise<Expense> {
   const input = { ...given, currency: given.currency ?? worker.defaultCurrency };
-  return writingFor(ctx.db, worker, async (tx) => {
+  return ctx.db.transaction(async (tx) => {
     await takeTurn(tx, `expense ${expenseId}`);
     const [stored] = await selectExpenses(tx).where(eq(id, expenseId));
     if (stored && stored.workerId !== worker.id) throw new Refusal("not_found");

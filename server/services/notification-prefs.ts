@@ -5,6 +5,7 @@ import type { Context } from "../context";
 import { takeTurn } from "../db/connection";
 import { sessions, users } from "../db/schema";
 import type { Member } from "./callers";
+import { writingFor } from "./privacy/unerased";
 
 export async function prefsOf({ db }: Context, member: Member): Promise<NotificationPrefs> {
   const { shiftReminders, approvalUpdates } = users;
@@ -23,7 +24,7 @@ export async function changePrefs(
   input: NotificationPrefsInput,
 ): Promise<NotificationPrefs> {
   const { pushToken, pushPlatform, ...choices } = input;
-  await ctx.db.transaction(async (tx) => {
+  await writingFor(ctx.db, member, async (tx) => {
     if (Object.keys(choices).length) await tx.update(users).set(choices).where(eq(users.id, member.id));
     if (pushToken) {
       await takeTurn(tx, pushToken);

@@ -1,5 +1,5 @@
 import { found, Refusal } from "../errors";
-import type { EntryValues, TimeEntry } from "../schemas/hours";
+import type { EntrySave, EntryValues, TimeEntry } from "../schemas/hours";
 import type { EntryAction, EntryStatus } from "../vocabulary";
 import { checkClaimDate, type AssignmentTerms } from "./assignments";
 import { checkTimes, findOverlap, measure, sameValues, valuesOf } from "./hours";
@@ -56,17 +56,19 @@ function checkChangeable(stored: StoredEntry, allowed: boolean, seen: string | n
   if (stored.updatedAt !== seen) throw new Refusal("stale", { current: workerView(stored) });
 }
 
+export const alreadyDeleted = () => new Refusal("stale", { message: "The entry has been deleted" });
+
+type SaveRequest = { id: string; workerId: string; values: EntryValues; seen: string | null };
+
 export function planSave(
-  request: { id: string; workerId: string; values: EntryValues; seen: string | null },
+  request: SaveRequest,
   stored: StoredEntry | undefined,
   neighbours: readonly StoredEntry[],
   setting: EntrySetting,
 ): EntryChange | null {
   const { id, workerId, values, seen } = request;
   if (stored && stored.workerId !== workerId) throw new Refusal("not_found");
-  if (stored?.status === "deleted" || (!stored && seen !== null)) {
-    throw new Refusal("stale", { message: "The entry has been deleted" });
-  }
+  if (stored?.status === "deleted" || (!stored && seen !== null)) throw alreadyDeleted();
   if (stored && sameValues(stored, values)) return null;
   if (stored) checkChangeable(stored, isEditable(stored.status), seen);
   const visible = neighbours.flatMap((neighbour) => workerView(neighbour) ?? []);
@@ -82,6 +84,26 @@ export function planSave(
       updatedAt: nextVersion(seen, setting.now),
     },
   };
+}
+
+export function saveRequests(workerId: string, id: string, input: EntrySave): SaveRequest[] {
+  const entries = [{ ...input, id }, ...(input.together ?? [])];
+  if (new Set(entries.map((entry) => entry.id)).size < entries.length)
+    throw new Refusal("invalid_input", { field: "together", message: "together: An entry is named twice" });
+  return entries.map((entry) => ({ id: entry.id, workerId, values: valuesOf(entry), seen: entry.updatedAt }));
+}
+
+/** Checks each entry against the others' new times. `around` holds them as stored, and their neighbours. */
+export function planSaves(
+  requests: readonly (SaveRequest & { setting: EntrySetting })[],
+  around: readonly StoredEntry[],
+): EntryChange[] {
+  const moved = around.map((entry) => ({ ...entry, ...requests.find(({ id }) => id === entry.id)?.values }));
+  return requests.flatMap((request) => {
+    const stored = around.find(({ id }) => id === request.id);
+    const neighbours = moved.filter(({ workerId }) => workerId === request.workerId);
+    return planSave(request, stored, neighbours, request.setting) ?? [];
+  });
 }
 
 export function planSubmit(

@@ -19,7 +19,16 @@ export const entryInput = entryValues.extend({
   note: entryNote,
   updatedAt: timestamp.nullable().default(null),
 });
-export type EntryInput = z.input<typeof entryInput>;
+
+export const entrySave = entryInput.extend({
+  /** Other entries that change in the same step, as two that swap their times must. */
+  together: z
+    .array(entryInput.extend({ id, updatedAt: timestamp }))
+    .max(LIMITS.entriesTogether)
+    .optional(),
+});
+export type EntryInput = z.input<typeof entrySave>;
+export type EntrySave = z.output<typeof entrySave>;
 
 export const entryDeletion = z.object({ updatedAt: timestamp.optional() });
 

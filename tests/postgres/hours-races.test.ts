@@ -26,6 +26,16 @@ test("of 20 overlapping saves at once, one is stored and the others are told of 
   expect((await worker.must.get("/hours")).items).toHaveLength(DAYS.length);
 });
 
+test("a first save and its deletion at once leave nothing", async () => {
+  const { worker, assignment } = await createPlacement(server.url);
+  for (let round = 0; round < 10; round++)
+    await atOnce(8, (at) => {
+      const id = randomUUID();
+      return Promise.all([worker.save(assignment, january(at + 1), id), worker.delete(`/hours/${id}`)]);
+    });
+  expect((await worker.must.get("/hours")).items).toEqual([]);
+});
+
 test("the same save and submission, 20 at once, all succeed and count once", async () => {
   const { worker, assignment } = await createPlacement(server.url);
   const id = randomUUID();

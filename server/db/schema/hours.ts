@@ -6,6 +6,7 @@ import {
   integer,
   jsonb,
   pgTable,
+  primaryKey,
   smallint,
   text,
   uniqueIndex,
@@ -71,6 +72,13 @@ export const entryEvents = pgTable(
     reason: text(),
   },
   (t) => [uniqueIndex("entry_events_by_entry").on(t.entryId, t.id)],
+);
+
+/** Ids that a worker deleted before their first save arrived. A trigger refuses that save. */
+export const earlyDeletions = pgTable(
+  "early_deletions",
+  { workerId: userId(), entryId: uuid().notNull() },
+  (t) => [primaryKey({ columns: [t.workerId, t.entryId] })],
 );
 
 export const payrollRuns = pgTable(

@@ -3,8 +3,8 @@ import { toSnakeCase } from "drizzle-orm/casing";
 import type { EntryChange } from "@shared/rules/entry-states";
 import { valuesOf } from "@shared/rules/hours";
 import { amongIds, jsonParameter } from "../../db/conditions";
-import { prepared, type Database } from "../../db/connection";
-import { assignments, entryEvents, orders, timeEntries } from "../../db/schema";
+import { prepared, takeTurn, type Database } from "../../db/connection";
+import { assignments, earlyDeletions, entryEvents, orders, timeEntries } from "../../db/schema";
 import { isOwnAssignment, termsColumns } from "../assignments";
 
 const { placeholder } = sql;
@@ -85,3 +85,10 @@ export async function storeChanges(db: Database, changes: readonly EntryChange[]
   const written = await writeChanges(db).execute({ changes: JSON.stringify(rows) });
   return new Set(written.map((row) => row.id));
 }
+
+/** Takes the turn that the entries' triggers take, so that a save under way ends first or sees the marker. */
+export const markEarlyDeletion = (db: Database, workerId: string, entryId: string) =>
+  db.transaction(async (tx) => {
+    await takeTurn(tx, workerId);
+    await tx.insert(earlyDeletions).values({ workerId, entryId }).onConflictDoNothing();
+  });

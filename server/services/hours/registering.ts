@@ -1,22 +1,23 @@
-import type * as z from "zod";
 import { found, isRefusal, orRefusal, Refusal } from "@shared/errors";
 import {
+  alreadyDeleted,
   planDelete,
-  planSave,
+  planSaves,
   planSubmit,
+  saveRequests,
   workerView,
   type EntryChange,
   type StoredEntry,
 } from "@shared/rules/entry-states";
 import type { Seen } from "@shared/schemas/fields";
-import type { entryInput, TimeEntry } from "@shared/schemas/hours";
+import type { EntrySave, TimeEntry } from "@shared/schemas/hours";
 import { failureCode } from "../../config/log";
 import type { Context } from "../../context";
+import { GUARD_CODES } from "../../db/guards";
 import type { Worker } from "../callers";
 import { zoneOf } from "../zones";
-import { selectAround, selectOwn, storeChanges } from "./entry-store";
+import { markEarlyDeletion, selectAround, selectOwn, storeChanges } from "./entry-store";
 
-const EXCLUSION_VIOLATION = "23P01";
 const MOST_TRIES = 5;
 
 type Plan<Result> = { changes: EntryChange[]; result: Result };
@@ -29,7 +30,8 @@ async function carryOut<Result>({ db }: Context, plan: () => Promise<Plan<Result
       const stored = await storeChanges(db, changes);
       if (changes.every(({ entry }) => stored.has(entry.id))) return result;
     } catch (error) {
-      if (failureCode(error) !== EXCLUSION_VIOLATION) throw error;
+      if (failureCode(error) === GUARD_CODES.deletedEarly) throw alreadyDeleted();
+      if (failureCode(error) !== GUARD_CODES.overlap) throw error;
     }
   }
   throw new Refusal("unavailable");
@@ -37,23 +39,19 @@ async function carryOut<Result>({ db }: Context, plan: () => Promise<Plan<Result
 
 const shown = (entry: StoredEntry | undefined) => found(entry && workerView(entry));
 
-export function saveEntry(
-  ctx: Context,
-  worker: Worker,
-  id: string,
-  input: z.output<typeof entryInput>,
-  now = new Date(),
-) {
-  const { updatedAt: seen, ...values } = input;
-  const { assignmentId, workDate } = values;
+export function saveEntry(ctx: Context, worker: Worker, id: string, input: EntrySave, now = new Date()) {
   return carryOut<TimeEntry>(ctx, async () => {
-    const rows = await selectAround(ctx.db).execute({ id, workerId: worker.id, assignmentId, workDate });
-    const { assignment } = found(rows[0], "assignmentId");
-    const around = rows.flatMap((row) => row.entry ?? []);
-    const stored = around.find((entry) => entry.id === id);
-    const setting = { assignment, zone: zoneOf(worker.timeZone), now };
-    const change = planSave({ id, workerId: worker.id, values, seen }, stored, around, setting);
-    return { changes: change ? [change] : [], result: shown(change?.entry ?? stored) };
+    const requests = [];
+    const around: StoredEntry[] = [];
+    for (const request of saveRequests(worker.id, id, input)) {
+      const rows = await selectAround(ctx.db).execute({ ...request, ...request.values });
+      const { assignment } = found(rows[0], "assignmentId");
+      around.push(...rows.flatMap((row) => row.entry ?? []));
+      requests.push({ ...request, setting: { assignment, zone: zoneOf(worker.timeZone), now } });
+    }
+    const changes = planSaves(requests, around);
+    const newestFirst = [...changes.map(({ entry }) => entry), ...around];
+    return { changes, result: shown(newestFirst.find((entry) => entry.id === id)) };
   });
 }
 
@@ -91,8 +89,10 @@ export function deleteEntry(
   id: string,
   seen: string | undefined,
 ): Promise<void> {
+  const read = async () => (await selectOwn(ctx.db).execute({ ids: [id], workerId: worker.id }))[0];
   return carryOut(ctx, async () => {
-    const [row] = await selectOwn(ctx.db).execute({ ids: [id], workerId: worker.id });
+    // The first save may still be on its way. Once the marker is there, it has either landed or never will.
+    const row = (await read()) ?? (await markEarlyDeletion(ctx.db, worker.id, id).then(read));
     const change = planDelete(found(row).entry, seen, new Date());
     return { changes: change ? [change] : [], result: undefined };
   });

@@ -110,6 +110,10 @@ const WITHOUT_DETAILS = {
 
 const NAMELESS = { fullName: "", employeeNumber: null, purgeOn: null };
 
+/** Waits for the inserts under way for the user. Later ones wait for this, and a trigger then refuses them. */
+export const holdOffWrites = (tx: Database, userId: string) =>
+  tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("update");
+
 /** Leaves the decided hours, expenses and payslips, with the name and number that say whose they are. */
 export async function eraseUser(tx: Database, office: Office, userId: string): Promise<void> {
   const today = todayIn(office.timeZone);
@@ -128,7 +132,7 @@ export async function eraseUser(tx: Database, office: Office, userId: string): P
 
   for (const table of [tables.sessions, tables.twoFactor, tables.signInNames])
     await tx.delete(table).where(eq(table.userId, userId));
-  for (const table of [tables.cvEntries, tables.documents, tables.shifts])
+  for (const table of [tables.cvEntries, tables.documents, tables.shifts, tables.earlyDeletions])
     await tx.delete(table).where(eq(table.workerId, userId));
   await clearWrongPasswords(tx, userId);
   await endAssignments(tx, userId, today);

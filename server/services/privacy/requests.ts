@@ -11,9 +11,9 @@ import type { Database } from "../../db/connection";
 import { keyset, mapPage } from "../../db/keyset";
 import { privacyRequests } from "../../db/schema";
 import type { Caller, Member, Office } from "../callers";
-import { eraseUser, removeFilesOf } from "./erasure";
+import { changingPlan } from "../office/shift-plan";
+import { eraseUser, holdOffWrites, removeFilesOf } from "./erasure";
 import { writeExport } from "./export";
-import { writingFor } from "./unerased";
 
 type RequestRow = typeof privacyRequests.$inferSelect;
 
@@ -51,19 +51,17 @@ export async function requestPrivacy(
   member: Member,
   kind: PrivacyKind,
 ): Promise<PrivacyRequest> {
-  const [created] = await writingFor(db, member, (tx) =>
-    tx
-      .insert(privacyRequests)
-      .values({
-        agencyId: member.agencyId,
-        userId: member.id,
-        kind,
-        status: "requested",
-        createdAt: new Date().toISOString(),
-      })
-      .onConflictDoNothing()
-      .returning(),
-  );
+  const [created] = await db
+    .insert(privacyRequests)
+    .values({
+      agencyId: member.agencyId,
+      userId: member.id,
+      kind,
+      status: "requested",
+      createdAt: new Date().toISOString(),
+    })
+    .onConflictDoNothing()
+    .returning();
   if (created) return toRequest(created);
   const earlier = await db
     .select()
@@ -111,7 +109,8 @@ async function completeExport(ctx: Context, office: Office, id: string): Promise
 export async function completeRequest(ctx: Context, office: Office, id: string): Promise<PrivacyRequest> {
   const { kind, userId } = await rowFor(ctx.db, office, id);
   if (kind === "export") return toRequest(await completeExport(ctx, office, id));
-  const completed = await ctx.db.transaction(async (tx) => {
+  const completed = await changingPlan(ctx, office, async (tx) => {
+    await holdOffWrites(tx, userId);
     const request = await moveOn(tx, office, id, { status: "completed" });
     await eraseUser(tx, office, userId);
     return request;

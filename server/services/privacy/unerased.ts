@@ -4,8 +4,8 @@ import type { Database } from "../../db/connection";
 import { users } from "../../db/schema";
 
 /**
- * A slow request can pass the access check and arrive after its user's deletion. The lock makes the write
- * either come first and be erased, or come second and be refused.
+ * Refuses a write that arrives after its user's deletion. A trigger does so for every insert, so this is
+ * for updates, and for callers that must clean up after the refusal.
  */
 export const writingFor = <Result>(
   db: Database,
@@ -14,6 +14,6 @@ export const writingFor = <Result>(
 ) =>
   db.transaction(async (tx) => {
     const unerased = and(eq(users.id, user.id), isNull(users.erasedAt));
-    found((await tx.select({ id: users.id }).from(users).where(unerased).for("share"))[0]);
+    found((await tx.select({ id: users.id }).from(users).where(unerased).for("key share"))[0]);
     return write(tx);
   });

@@ -31,6 +31,40 @@ export function hoursContract(open) {
     expect((await worker.listOwnHours({})).items).toEqual([]);
   });
 
+  test("a deletion that overtakes the first save keeps it out, for that worker alone", async () => {
+    const agency = await open();
+    const { worker, assignment } = agency;
+    const early = { id: randomUUID(), updatedAt: "2026-01-01T00:00:00Z" };
+    for (let time = 0; time < 2; time++) await refused(worker.deleteEntry(early), "not_found");
+    await refused(worker.saveEntry(early.id, entryValues(assignment.id)), "stale");
+    const colleague = await agency.addUser("worker", "Anders Bak");
+    const theirs = await colleague.saveEntry(early.id, entryValues((await agency.assign(colleague)).id));
+    await refused(worker.deleteEntry(theirs), "not_found");
+    expect((await colleague.listOwnHours({})).items).toEqual([theirs]);
+  });
+
+  test("saves entries together, each checked against the others' new times", async () => {
+    const agency = await open();
+    const { worker } = agency;
+    const [first, second] = [await draft(agency), await draft(agency, { workDate: "2026-01-06" })];
+    const moved = { ...first, workDate: second.workDate };
+    const saveWith = (...together) => worker.saveEntry(first.id, { ...moved, together });
+    const back = { ...second, workDate: first.workDate };
+    const colleague = await agency.addUser("worker", "Anders Bak");
+    const theirs = await draft({ worker: colleague, assignment: await agency.assign(colleague) });
+
+    await refused(saveWith({ ...second, note: "Stays in the way" }), "overlap");
+    await refused(saveWith({ ...back, updatedAt: "2026-01-01T00:00:00Z" }), "stale", { current: second });
+    await refused(saveWith(back, { ...theirs, assignmentId: first.assignmentId }), "not_found");
+    for (const twice of [back, moved])
+      await refused(saveWith(back, twice), "invalid_input", { field: "together" });
+    expect((await worker.listOwnHours({})).items).toEqual([first, second]);
+
+    expect(await saveWith(back)).toEqual(await saveWith(back));
+    expect((await worker.listOwnHours({})).items.map(({ id }) => id)).toEqual([second.id, first.id]);
+    expect((await worker.entryHistory(second.id, {})).items).toHaveLength(2);
+  });
+
   test("refuses an entry that breaks a rule, with the field", async () => {
     const agency = await open();
     const current = await draft(agency);

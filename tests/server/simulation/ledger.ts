@@ -28,6 +28,7 @@ const LEADS_TO = { created: "draft", submitted: "pending" };
 export function createLedger(sql) {
   const typedOver = new Map();
   const owed = new Map();
+  const [typedOn, thrownAway] = [new Map(), new Set()];
   const [told, arrived, deletedNotes, approvals] = [new Set(), new Map(), new Set(), new Set()];
   const [standing, approved] = [new Map(), new Map()];
   const actions = {};
@@ -74,13 +75,18 @@ export function createLedger(sql) {
     typed(phone, { id, note: before }) {
       const note = `edit ${typedOver.size + 1}`;
       typedOver.set(note, before);
+      typedOn.set(note, `${phone} ${id}`);
       owed.set(`${phone} ${id}`, note);
       return note;
     },
     deleted(phone, { id, note }) {
       owed.delete(`${phone} ${id}`);
       deletedNotes.add(note);
+      for (const [own, place] of typedOn) if (place === `${phone} ${id}`) thrownAway.add(own);
     },
+    /** Drafts that hold what a phone typed before it deleted them. There are none once all has arrived. */
+    revived: () =>
+      [...standing.values()].filter(({ status, note }) => status === "draft" && thrownAway.has(note)),
     told: (note) => told.add(note),
     approves: (reviewer, { id, workDate, startTime, endTime, breakMinutes, note }) =>
       approvals.add([reviewer, id, workDate, startTime, endTime, breakMinutes, note].join(" ")),

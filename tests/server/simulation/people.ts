@@ -61,17 +61,23 @@ export async function createPhone(world, ledger, { name, tokens, assignmentId })
   }
 
   /** Every edit gets a note of its own, by which the ledger follows it. */
-  async function type(entry, action = "save") {
-    const values = {
-      ...valuesOf(entry),
-      ...(world.oneIn(3) && typedTimes()),
-      note: ledger.typed(name, entry),
-    };
+  async function type(entry, action = "save", times = world.oneIn(3) && typedTimes()) {
+    const values = { ...valuesOf(entry), ...times, note: ledger.typed(name, entry) };
     openForm = { ...entry, ...values };
     await store[action]({ id: entry.id, seen: entry.seen, values });
   }
 
   const edit = () => type((world.oneIn(3) && openForm) || recent("draft", "rejected") || newEntry());
+
+  async function remove(entry) {
+    if (!entry) return;
+    openForm = undefined;
+    ledger.deleted(name, entry);
+    await store.remove({ ...entry, values: valuesOf(entry) });
+  }
+
+  const placeOf = ({ workDate, startTime, endTime }) => ({ workDate, startTime, endTime });
+  const syncedDrafts = () => shown().filter(({ status, isSynced }) => status === "draft" && isSynced);
 
   async function syncInterrupted(kills) {
     interruption = { kills, after: world.below(6) };
@@ -103,12 +109,22 @@ export async function createPhone(world, ledger, { name, tokens, assignmentId })
       async function submitAgain() {
         if (openForm) await store.submit({ ...openForm, values: valuesOf(openForm) });
       },
-      async function remove() {
-        const entry = shown().find(({ problem, status }) => problem && status === "draft") ?? recent("draft");
-        if (!entry) return;
-        openForm = undefined;
-        ledger.deleted(name, entry);
-        await store.remove({ ...entry, values: valuesOf(entry) });
+      () => remove(shown().find(({ problem, status }) => problem && status === "draft") ?? recent("draft")),
+      async function doubleAndDeleteBoth() {
+        const [first, second] = [syncedDrafts().at(-1), newEntry()];
+        if (!first) return;
+        device.isInDeadZone = true;
+        await type(second, "submit", placeOf(first)).catch(ignoreExpected);
+        device.isInDeadZone = false;
+        await store.sync().catch(ignoreExpected);
+        for (const { id } of [first, second]) await remove(shown().find((entry) => entry.id === id));
+        await store.sync().catch(ignoreExpected);
+      },
+      async function swapTimes() {
+        const [first, second] = syncedDrafts().slice(-2);
+        if (!second) return;
+        await type(first, "save", placeOf(second));
+        await type(second, "save", placeOf(first));
       },
       async function refresh() {
         for (const entry of (await api.listOwnHours({ month: monthOf(world.today), limit: 500 })).items)

@@ -63,6 +63,7 @@ test("two phones and two approvers on a bad line lose, double and slip past noth
 
   await annotate(JSON.stringify({ ...world.happened, ...ledger.actions }));
   expect(phones.flatMap(({ held }) => held().drafts.filter(({ problem }) => !problem))).toEqual([]);
+  expect(ledger.revived()).toEqual([]);
   expect(Object.keys(world.happened).sort()).toEqual(EVENTS.sort());
   for (const action of ["created", "edited", "deleted", "submitted", "approved", "rejected"])
     expect(ledger.actions[action], action).toBeGreaterThan(10);

@@ -49,8 +49,8 @@ export function createWorld(origin, seed) {
       async (...input) => {
         const send = () => arrive(() => device.client[name](...input), device.clockError);
         await tick?.();
-        if (!world.isCalm && world.oneIn(4)) {
-          const mishap = world.pick(Object.keys(MISHAPS));
+        if (device.isInDeadZone || (!world.isCalm && world.oneIn(4))) {
+          const mishap = device.isInDeadZone ? "delayed request" : world.pick(Object.keys(MISHAPS));
           world.note(mishap);
           await MISHAPS[mishap](send);
           throw new Unanswered("failed");
