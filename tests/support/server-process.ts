@@ -8,8 +8,8 @@ const CLI = resolve("dist/server/cli.mjs");
  * The built server as a process of its own, on a free port unless PORT is given. It inherits no setting.
  * `through` is a command that runs it, such as prlimit with its options.
  */
-export async function startServerProcess(settings, through = []) {
-  const [command, ...rest] = [...through, process.execPath, CLI, "serve"];
+export async function startServerProcess(settings, through = [], program = CLI) {
+  const [command, ...rest] = [...through, process.execPath, program, "serve"];
   const child = spawn(command, rest, { env: { PATH: process.env.PATH, PORT: "0", ...settings } });
   const closed = once(child, "close").then(([code]) => code);
   let output = "";
