@@ -38,12 +38,33 @@ const da: typeof en = {
   NSFaceIDUsageDescription: "Face ID låser appen op uden din adgangskode.",
 };
 
+// Expo's template and the libraries ask for these, for features that the app does not use.
 const UNUSED_PERMISSIONS = [
-  "SYSTEM_ALERT_WINDOW",
-  "READ_EXTERNAL_STORAGE",
-  "WRITE_EXTERNAL_STORAGE",
-  "RECORD_AUDIO",
-  "DOWNLOAD_WITHOUT_NOTIFICATION",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.WRITE_EXTERNAL_STORAGE",
+  "android.permission.RECORD_AUDIO",
+  "android.permission.DOWNLOAD_WITHOUT_NOTIFICATION",
+  "android.permission.ACCESS_WIFI_STATE",
+  "android.permission.RECEIVE_BOOT_COMPLETED",
+  // expo-notifications brings the rest through Gradle: the install referrer, and ShortcutBadger's badges.
+  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE",
 ];
 
 const camera = { cameraPermission: en.NSCameraUsageDescription, microphonePermission: false };
@@ -75,7 +96,7 @@ export default {
       monochromeImage: "./assets/icon-mono.png",
       backgroundColor: BRAND,
     },
-    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
+    blockedPermissions: UNUSED_PERMISSIONS,
   },
   web: { output: "single", favicon: "./assets/mark.png", name: "Temp Worker Timesheet", themeColor: BRAND },
   plugins: [
