@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import fc from "fast-check";
 import { expect, test } from "vitest";
 import { Unanswered } from "@/lib/api/api";
 import { draftPhone } from "../support/draft-phone";
@@ -39,6 +40,17 @@ test.each([
   const { store, order, news, disk } = await moving(...moves);
   await store.sync();
   expect([await order(), news, disk.size]).toEqual([expected, [], 0]);
+});
+
+test("any reshuffle of a day's drafts syncs", async () => {
+  const places = [10, 12, 14, 16, 18, 20].map((start) => at(start, start + 2));
+  const reshuffles = fc.shuffledSubarray(places, { minLength: 2 });
+  const syncs = fc.asyncProperty(reshuffles, async (targets) => {
+    const { store, disk, news } = await moving(...targets.map((target, index) => [places[index], target]));
+    await store.sync();
+    expect([disk.size, news]).toEqual([0, []]);
+  });
+  await fc.assert(syncs, { seed: 20_260_105, numRuns: 60 });
 });
 
 test("a swap is not held up by a draft that really overlaps", async () => {

@@ -75,6 +75,19 @@ test("an approval and a rejection at once have one winner", async () => {
   }
 });
 
+test("two swaps of the same drafts at once, from either side, both succeed", async () => {
+  const { worker, assignment } = await createPlacement(server.url);
+  for (const day of DAYS) {
+    const drafts = await atOnce(2, (at) => worker.draft(assignment, january(day + at)));
+    const swapped = drafts.map((draft, at) => ({ ...draft, ...january(day + 1 - at) }));
+    const replies = await atOnce(2, (at) =>
+      worker.put(`/hours/${drafts[at].id}`, { ...swapped[at], together: [swapped[1 - at]] }),
+    );
+    expect(replies.map(({ body }) => body.workDate)).toEqual(swapped.map(({ workDate }) => workDate));
+    expect(await actionsOf(worker, drafts[0])).toEqual(["created", "edited"]);
+  }
+});
+
 test("bulk requests for the same entries in opposite orders change each once", async () => {
   const { company, worker, customer, assignment } = await createPlacement(server.url);
   const customers = [customer, await company.addContact()];

@@ -114,6 +114,19 @@ test("rejecting a candidate takes a reason, and a later decision is told what ha
   expect(placed.code).toBe("wrong_state");
 });
 
+test("a decision from before the agency proposed a candidate again does not count", async () => {
+  const { agency, office, company, customer } = await createPlacement(server.url);
+  const candidacy = await company.assign(await agency.addWorker(), "candidate");
+  const reject = () =>
+    customer.post(`/assignments/${candidacy.id}/reject`, { ...seen(candidacy), reason: "No licence" });
+  await reject();
+  await office.must.patch(`/office/assignments/${candidacy.id}`, { status: "candidate" });
+  expect((await reject()).body.error).toMatchObject({
+    code: "stale",
+    current: { status: "candidate", rejectReason: null },
+  });
+});
+
 test("only the order's own company reviews and decides on a candidate", async () => {
   const { company, customer, colleague, otherCompany, abroad } = await createNeighbours(server.url);
   const candidacy = await company.assign(colleague, "candidate");

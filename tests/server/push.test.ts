@@ -1,7 +1,9 @@
 import { afterAll, beforeAll, expect, test } from "vitest";
+import { daysAfter } from "@shared/rules/wall-clock";
 import { createPlacement, seen } from "../support/agency";
 import { signedInAgain } from "../support/clock";
 import { startFcmStandIn } from "../support/fcm-stand-in";
+import { createPlanningAgency, importCsv } from "../support/imports";
 import { addShift, bindDevice, passQueueTime, shiftTimes } from "../support/pushes";
 import { startTestServer } from "../support/test-server";
 import { addExpense, createNeighbours } from "../support/worker-files";
@@ -115,6 +117,22 @@ test("a cancelled shift notifies and has no reminder, and a past one makes no pu
   expect(await titlesAfter("1 day", token)).toEqual(["Ny vagt", "Vagt aflyst"]);
 });
 
+test("an import makes one push for all that it changes, none for what it leaves, and reminders", async () => {
+  const { office, workers } = await createPlanningAgency(server.url);
+  const token = await bindDevice(workers[0]);
+  async function titlesAfterImport(...shifts) {
+    const lines = shifts.map((shift) => `0071,KØL-3,${shift},23:00`);
+    await importCsv(office, "shifts", ["employeeNumber,order,date,start,end", ...lines].join("\n"));
+    return titles(token);
+  }
+  const [first, second] = [5, 6].map((days) => daysAfter(new Date().toISOString().slice(0, 10), days));
+  const plan = [`${first},15:00`, `${second},15:00`];
+  expect(await titlesAfterImport(...plan)).toEqual(["Vagtplan ændret"]);
+  expect(await titlesAfterImport(...plan)).toHaveLength(1);
+  expect(await titlesAfterImport(`${second},16:00`)).toHaveLength(2);
+  expect((await titlesAfter("7 days", token)).slice(2)).toEqual(["Kommende vagt", "Kommende vagt"]);
+});
+
 test("a customer with several workers on a shift is reminded once", async () => {
   const { agency, office, company, customer, assignment } = await createPlacement(server.url);
   const times = shiftTimes(24);
@@ -139,10 +157,8 @@ test("approval updates make one push per batch, with no name or amount", async (
   await approve("/hours", entries);
   await server.runJobs();
   const expense = await addExpense(worker, assignment);
-  await customer.must.post(`/expenses/${expense.id}/reject`, {
-    ...seen(expense),
-    reason: "149,50 is too much",
-  });
+  const rejection = { ...seen(expense), reason: "149,50 is too much" };
+  for (let time = 0; time < 2; time++) await customer.must.post(`/expenses/${expense.id}/reject`, rejection);
   await server.runJobs();
   expect(fcm.pushesTo(token).map(({ title, text, target }) => [title, text, target])).toEqual([
     [

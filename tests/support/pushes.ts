@@ -2,8 +2,6 @@ import { randomBytes } from "node:crypto";
 import { setTimeout as pause } from "node:timers/promises";
 import { HOUR_MS } from "@shared/limits";
 
-export const hoursFromNow = (hours) => new Date(Date.now() + hours * HOUR_MS).toISOString();
-
 /** Eight hours that start so many hours from now. */
 export function shiftTimes(inHours) {
   const start = Date.now() + inHours * HOUR_MS;
