@@ -33,7 +33,7 @@ export function Segments<Value extends string>({ label, options, value, onChange
           disabled={disabled}
           onPress={() => onChange(option.value)}
           className={clsx(
-            "min-h-11 max-w-full grow items-center justify-center rounded-field px-2 active:opacity-70",
+            "min-h-11 min-w-11 max-w-full grow items-center justify-center rounded-field px-2 active:opacity-70",
             option.value === value && "bg-brand",
           )}
         >

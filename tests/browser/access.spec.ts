@@ -1,27 +1,7 @@
-import AxeBuilder from "@axe-core/playwright";
 import { expect } from "@playwright/test";
+import { accessFaults } from "./access";
 import { server, test } from "./steps";
 import { tour, TOUR_NAMES } from "./tour";
-
-const WCAG_AA = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
-
-/** Runs in the page: text that is cut off or leaves the screen, and targets too small for a thumb. */
-function layoutFaults() {
-  const inFront = (selector) =>
-    [...document.querySelectorAll(`:is(${selector}):not([aria-hidden=true], [aria-hidden=true] *)`)].filter(
-      (element) => element.checkVisibility({ opacityProperty: true }),
-    );
-  const cut = inFront("[dir=auto]:not(input, textarea)").filter((text) => {
-    const { left, right } = text.getBoundingClientRect();
-    return left < 0 || right > innerWidth + 0.5 || text.scrollWidth > text.clientWidth + 1;
-  });
-  const small = inFront("[role=button], [role=radio], [role=checkbox], [role=tab]").filter((target) => {
-    const { width, height } = target.getBoundingClientRect();
-    return Math.min(width, height) < 43.5 && !/back$/i.test(target.ariaLabel ?? "");
-  });
-  const name = (element) => element.ariaLabel ?? element.textContent;
-  return [...cut.map((text) => `cut off: ${name(text)}`), ...small.map((target) => `small: ${name(target)}`)];
-}
 
 const READERS = [
   { language: "en", colorScheme: "light", textSize: 100 },
@@ -41,13 +21,7 @@ for (const { language, colorScheme, textSize } of READERS) {
         await expect(page.locator("html")).toHaveCSS("font-size", `${standard}px`);
 
         await tour(name, page, language, async (screen) => {
-          // The PDF viewer is the browser's own.
-          const { violations } = await new AxeBuilder({ page })
-            .setLegacyMode()
-            .options({ iframes: false, runOnly: WCAG_AA })
-            .analyze();
-          const breaches = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-          expect.soft([...breaches, ...(await page.evaluate(layoutFaults))], screen).toEqual([]);
+          expect.soft(await accessFaults(page), screen).toEqual([]);
         });
       });
     }

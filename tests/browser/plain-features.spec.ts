@@ -19,6 +19,7 @@ import {
   openSettings,
   openTab,
   photographReceipt,
+  planShift,
   signIn,
   tap,
   test,
@@ -153,7 +154,7 @@ test("a candidate shows skills and certificates but no ID, and is rejected with 
 
 test("attendance is reported with a note and overwritten, but not before the shift", async ({ page }) => {
   const shift = await addShift(agency.office, assignment, shiftTimes(0));
-  await addShift(agency.office, assignment, shiftTimes(7 * 24 + 0.01));
+  await planShift(daysAfter(today, 7));
   const reported = async () =>
     (await company.contact.must.get(`/attendance?shiftId=${shift.id}`)).items[0].attendance;
   await signIn(page, company.contact);

@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { TOTP } from "otpauth";
 import { PASSWORD } from "../support/agency";
+import { accessFaults } from "./access";
 import {
   button,
   choose,
@@ -42,6 +43,7 @@ test("an authenticator is set up, signs in, gives way to a recovery code, and is
   await tap(page, "Verify");
 
   const [recoveryCode] = (await page.getByTestId("recovery-codes").innerText()).split("\n");
+  expect(await accessFaults(page)).toEqual([]);
   await goBack(page);
   await expect(page.getByRole("dialog")).toContainText("They are shown only now");
   await confirm(page, "Cancel");
@@ -93,6 +95,7 @@ test("an SMS sign-in counts down to the resend, and to the end of the lock", asy
   }
   await expect(page.getByRole("timer")).toContainText(/Try again in 1[45]:\d\d/);
   await expect(field(page, "6-digit code")).not.toBeEditable();
+  expect(await accessFaults(page)).toEqual([]);
   await page.clock.fastForward("15:00");
   await expect(field(page, "6-digit code")).toBeEditable();
 });
