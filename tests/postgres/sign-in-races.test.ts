@@ -3,6 +3,7 @@ import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
 import { closeContext, listen, openContext } from "@/server";
 import { readSettings } from "@/server/config/settings";
 import { connectPostgres } from "@/server/db/postgres";
+import { hashPassword, matchesPassword } from "@/server/services/auth/passwords";
 import { MINUTE_MS } from "@shared/limits";
 import { PASSWORD } from "../support/agency";
 import { httpClient, KEYS } from "../support/http";
@@ -134,6 +135,33 @@ describe("a right password gets no session if, while it is hashed,", () => {
     });
     expect((await account.signIn()).status).toBe(status);
   });
+});
+
+test("an inactive account is not given away to a right password that ten wrong ones overtake", async () => {
+  const { office, user, signIn } = await createAccount(server.url);
+  await office.must.patch(`/office/users/${user.id}`, { active: false });
+  verify.mockImplementationOnce(async (...check) => {
+    await atOnce(10, () => signIn(WRONG_PASSWORD));
+    return verify(...check);
+  });
+  expect(outcome(await signIn())).toBe("429 too_many_attempts");
+});
+
+test("a password that is over the limit is not hashed", async () => {
+  const { signIn } = await createAccount(server.url);
+  await atOnce(10, () => signIn(WRONG_PASSWORD));
+  verify.mockClear();
+  expect(outcome(await signIn())).toBe("429 too_many_attempts");
+  expect(verify).not.toHaveBeenCalled();
+});
+
+test("in a rush, each check keeps its own result, and one that fails holds up no other", async () => {
+  const hash = await hashPassword(PASSWORD);
+  const guesses = Array.from({ length: 30 }, (_, at) => (at % 3 ? PASSWORD : WRONG_PASSWORD));
+  const damaged = matchesPassword("not a hash", PASSWORD).catch(() => "failed");
+  const results = await Promise.all(guesses.map((guess) => matchesPassword(hash, guess)));
+  expect(results).toEqual(guesses.map((guess) => guess === PASSWORD));
+  expect(await damaged).toBe("failed");
 });
 
 test("eight refreshes at once with one token sign nobody out", async () => {

@@ -3,15 +3,17 @@ import DataLoader from "dataloader";
 import { and, eq, gt, ne, not, or, sql, type SQL } from "drizzle-orm";
 import { found, Refusal } from "@shared/errors";
 import { SIGN_IN_LIMITS } from "@shared/limits";
+import { tooManyAttempts } from "@shared/rules/sign-in";
 import type { Tokens } from "@shared/schemas/auth";
 import type { Paging } from "@shared/schemas/fields";
 import type { Context } from "../../context";
 import { amongIds } from "../../db/conditions";
-import { prepared, type Database } from "../../db/connection";
+import { only, prepared, type Database } from "../../db/connection";
 import { keyset, mapPage } from "../../db/keyset";
 import { agencies, refreshTokens, sessions, users } from "../../db/schema";
 import type { Member } from "../callers";
 import { randomToken, tokenHash } from "./keyring";
+import { spentUntil, type Attempt } from "./throttle";
 
 const usedSince = (ms: number) => gt(sessions.lastUsedAt, new Date(Date.now() - ms).toISOString());
 
@@ -26,19 +28,33 @@ const { placeholder } = sql;
 // With the share lock, a sign-in that races a change of password or of two-factor either fails or is
 // among the sessions that the change ends.
 const insertSession = prepared((db) => {
-  const opened = db.$with("opened", { id: sessions.id }).as(sql`
+  const end = spentUntil({
+    account: placeholder("account"),
+    ofSource: placeholder("ofSource"),
+    ofAccount: placeholder("ofAccount"),
+  });
+  const throttle = db.$with("throttle", {}).as(sql`
+    select greatest(${end} - ${placeholder("nowMs")}, 0) as wait_ms`);
+  const opened = db.$with("opened", {}).as(sql`
     insert into ${sessions} (id, user_id, device_name, awaits_code, last_refresh_hash, created_at, last_used_at)
     select ${placeholder("id")}, id, ${placeholder("deviceName")}, ${placeholder("awaitsCode")},
       ${placeholder("hash")}, ${placeholder("now")}, ${placeholder("now")}
     from ${users} where id = ${placeholder("userId")} and password_hash = ${placeholder("passwordHash")}
-      and two_factor_method = ${placeholder("twoFactorMethod")} for share
+      and two_factor_method = ${placeholder("twoFactorMethod")} and (table throttle) = 0 for share
     returning id`);
   const issued = db.$with("issued", {}).as(sql`
     insert into ${refreshTokens} (hash, session_id, issued_at)
     select ${placeholder("hash")}, id, ${placeholder("now")} from opened`);
-  return db.with(opened, issued).select().from(opened).prepare("insert_session");
+  return db
+    .with(throttle, opened, issued)
+    .select({ waitMs: sql<number>`wait_ms`, isOpen: sql<boolean>`exists (table opened)` })
+    .from(sql`throttle`)
+    .prepare("insert_session");
 });
 
+const NO_ATTEMPT = { account: null, ofSource: null, ofAccount: null };
+
+/** Given the attempt that had the right password, this is also the throttle's second look at it. */
 export async function openSession(
   ctx: Context,
   session: {
@@ -48,12 +64,16 @@ export async function openSession(
     deviceName: string | null;
     awaitsCode: boolean;
   },
+  attempt?: Attempt,
 ): Promise<Tokens> {
-  const [id, refreshToken] = [randomUUID(), randomToken()];
-  const values = { ...session, id, hash: tokenHash(refreshToken), now: new Date().toISOString() };
-  const [opened] = await insertSession(ctx.db).execute(values);
-  if (!opened) throw new Refusal("wrong_credentials");
-  return { accessToken: await ctx.keyring.accessToken(id), refreshToken };
+  const [id, refreshToken, now] = [randomUUID(), randomToken(), new Date()];
+  const values = { id, hash: tokenHash(refreshToken), now: now.toISOString(), nowMs: now.getTime() };
+  const { waitMs, isOpen } = only(
+    await insertSession(ctx.db).execute(Object.assign(values, session, attempt ?? NO_ATTEMPT)),
+  );
+  if (waitMs) throw tooManyAttempts(waitMs);
+  if (!isOpen) throw new Refusal("wrong_credentials");
+  return { accessToken: ctx.keyring.accessToken(id), refreshToken };
 }
 
 /**
@@ -135,7 +155,7 @@ export async function refreshSession(ctx: Context, presented: string): Promise<T
     return Boolean(session);
   });
   if (!isRotated) throw new Refusal("session_expired");
-  return { accessToken: await ctx.keyring.accessToken(sessionId), refreshToken };
+  return { accessToken: ctx.keyring.accessToken(sessionId), refreshToken };
 }
 
 const newestFirst = keyset({ createdAt: sessions.createdAt, id: sessions.id }, "desc");

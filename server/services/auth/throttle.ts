@@ -1,18 +1,47 @@
-import { like } from "drizzle-orm";
+import { like, sql, type SQLWrapper } from "drizzle-orm";
 import { RateLimiterPostgres } from "rate-limiter-flexible";
 import { SIGN_IN_LIMITS } from "@shared/limits";
 import { tooManyAttempts } from "@shared/rules/sign-in";
-import type { Connection, Database } from "../../db/connection";
+import { only, type Connection, type Database } from "../../db/connection";
 import { wrongPasswords } from "../../db/schema";
+
+const { wrongPasswordsPerSource, wrongPasswordsPerAccount } = SIGN_IN_LIMITS;
+
+/** An attempt has two counts. The key of each is the account, and then one of these endings. */
+export type Attempt = { account: string; ofSource: string; ofAccount: string };
+
+export const fromStranger = (address: string) => ({ ofSource: ` ${address}`, ofAccount: "" });
 
 /**
  * Devices that have signed in before are counted apart, so that nobody else can lock them out. They still
  * share a limit, or someone who once knew the password could gather devices and guess without end.
  */
-export type Attempt = { account: string; source: string; isKnownDevice: boolean };
+export const fromKnown = (device: string) => ({ ofSource: ` ${device}`, ofAccount: " known" });
+
+/**
+ * When the last of the attempt's full counts ends, or null. It is an expression, so that a sign-in can ask
+ * within the statements that it sends anyway: a round trip takes the processor from the hashing.
+ */
+export function spentUntil({ account, ofSource, ofAccount }: Record<keyof Attempt, string | SQLWrapper>) {
+  const { key, points, expire } = wrongPasswords;
+  const ifFull = (ending: string | SQLWrapper, limit: { points: number }) => sql`(
+    select ${expire} from ${wrongPasswords}
+    where ${key} = ${account}::text || ${ending}::text and ${points} >= ${sql.raw(String(limit.points))})`;
+  const ends = [ifFull(ofSource, wrongPasswordsPerSource), ifFull(ofAccount, wrongPasswordsPerAccount)];
+  return sql<number | null>`greatest${ends}::float8`;
+}
+
+export function refuseUntil(end: number | null): void {
+  const waitMs = (end ?? 0) - Date.now();
+  if (waitMs > 0) throw tooManyAttempts(waitMs);
+}
 
 export type PasswordThrottle = ReturnType<typeof passwordThrottle>;
 
+/**
+ * The counts are asked before a password is checked. Guesses sent at once all pass that look, so each is
+ * judged again before it is answered: a wrong one by counting it, and a right one by a second look.
+ */
 export function passwordThrottle(connection: Connection) {
   const store = {
     storeClient: connection,
@@ -22,39 +51,23 @@ export function passwordThrottle(connection: Connection) {
     clearExpiredByTimeout: false,
     keyPrefix: "",
   };
-  const perSource = new RateLimiterPostgres({ ...store, ...SIGN_IN_LIMITS.wrongPasswordsPerSource });
-  const perAccount = new RateLimiterPostgres({ ...store, ...SIGN_IN_LIMITS.wrongPasswordsPerAccount });
+  const perSource = new RateLimiterPostgres({ ...store, ...wrongPasswordsPerSource });
+  const perAccount = new RateLimiterPostgres({ ...store, ...wrongPasswordsPerAccount });
 
-  /** Runs the check of a password unless the attempt is over a limit, and counts it when it is wrong. */
-  return async function throttled(attempt: Attempt, matches: () => Promise<boolean>): Promise<boolean> {
-    const { account, source, isKnownDevice } = attempt;
-    const counters = [
-      { limiter: perSource, key: `${account} ${source}` },
-      { limiter: perAccount, key: isKnownDevice ? `${account} known` : account },
-    ];
+  async function count(limiter: RateLimiterPostgres, key: string): Promise<void> {
+    const { consumedPoints, msBeforeNext } = await limiter.penalty(key);
+    if (consumedPoints > limiter.points) throw tooManyAttempts(msBeforeNext);
+  }
 
-    async function refuseIfSpent(): Promise<void> {
-      const waits = await Promise.all(
-        counters.map(async ({ limiter, key }) => {
-          const count = await limiter.get(key);
-          return count?.remainingPoints === 0 ? count.msBeforeNext : 0;
-        }),
-      );
-      if (waits.some(Boolean)) throw tooManyAttempts(Math.max(...waits));
-    }
+  return {
+    async refuseIfSpent(attempt: Attempt): Promise<void> {
+      refuseUntil(only(await connection.db.select({ end: spentUntil(attempt) }).from(sql`(select) one`)).end);
+    },
 
-    async function countWrong(): Promise<void> {
-      for (const { limiter, key } of counters) {
-        const count = await limiter.penalty(key);
-        if (count.consumedPoints > limiter.points) throw tooManyAttempts(count.msBeforeNext);
-      }
-    }
-
-    await refuseIfSpent();
-    const isRight = await matches();
-    // Guesses sent at once all pass the first look, so the count decides again before any is answered.
-    await (isRight ? refuseIfSpent() : countWrong());
-    return isRight;
+    async countWrong({ account, ofSource, ofAccount }: Attempt): Promise<void> {
+      await count(perSource, account + ofSource);
+      await count(perAccount, account + ofAccount);
+    },
   };
 }
 
