@@ -23,17 +23,19 @@ export function keyset<Key extends string>(keys: Record<Key, PgColumn>, directio
   const columns = Object.values<PgColumn>(keys);
   const order = columns.map(direction === "asc" ? asc : desc);
 
-  function after(cursor: string): SQL {
+  function keyIn(cursor: string): unknown[] {
     try {
       const parts = z.array(z.unknown()).parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));
-      const values = columns.map((column, at) =>
+      return columns.map((column, at) =>
         (CURSOR_PARTS[column.getSQLType()] ?? anyText(500)).parse(parts[at]),
       );
-      return direction === "asc" ? sql`${columns} > ${values}` : sql`${columns} < ${values}`;
     } catch {
       throw new Refusal("invalid_input", { field: "cursor", message: "cursor: Must come from this list" });
     }
   }
+
+  const after = (key: unknown[]) =>
+    direction === "asc" ? sql`${columns} > ${key}` : sql`${columns} < ${key}`;
 
   /** Takes one row more than the limit, which tells whether there is a next page. */
   function page<Row extends Record<Key, unknown>>(rows: Row[], limit: number): Page<Row> {
@@ -50,7 +52,7 @@ export function keyset<Key extends string>(keys: Record<Key, PgColumn>, directio
     where: SQL | undefined,
     paging: Paging,
   ) {
-    const start = paging.cursor ? after(paging.cursor) : undefined;
+    const start = paging.cursor ? after(keyIn(paging.cursor)) : undefined;
     return page(
       await query
         .where(and(where, start))
@@ -60,7 +62,7 @@ export function keyset<Key extends string>(keys: Record<Key, PgColumn>, directio
     );
   }
 
-  return { order, page, list };
+  return { order, keyIn, page, list };
 }
 
 export const mapPage = <From, To>(page: Page<From>, convert: (item: From) => To): Page<To> => ({

@@ -22,6 +22,8 @@ import { assignmentId, reviewColumns } from "./orders";
 
 export const submittedMonth = (submission: SQLWrapper) => sql`left(${submission} ->> 'workDate', 7)`;
 
+export const isDecision = (action: SQLWrapper) => sql`${action} in ('approved', 'rejected')`;
+
 // Triggers refuse an overlap and any change to an approved entry: see the migrations in drizzle/.
 export const timeEntries = pgTable(
   "time_entries",
@@ -71,7 +73,17 @@ export const entryEvents = pgTable(
     values: jsonb().$type<EntryValues>(),
     reason: text(),
   },
-  (t) => [uniqueIndex("entry_events_by_entry").on(t.entryId, t.id)],
+  (t) => [
+    uniqueIndex("entry_events_by_entry").on(t.entryId, t.id),
+    index("entry_events_decisions").on(t.actorId).where(isDecision(t.action)),
+  ],
+);
+
+/** Triggers add each entry as it is approved, and a payroll run takes it out, so no run reads the past. */
+export const unpaidEntries = pgTable(
+  "unpaid_entries",
+  { entryId: uuid().notNull(), companyId: uuid().notNull(), workDate: date().notNull() },
+  (t) => [index("unpaid_entries_by_company").on(t.companyId, t.workDate)],
 );
 
 /** Ids that a worker deleted before their first save arrived. A trigger refuses that save. */

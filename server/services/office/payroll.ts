@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { stringify } from "csv-stringify/sync";
-import { and, between, count, eq, lte, sql, sum, type SQL } from "drizzle-orm";
+import { and, between, count, eq, inArray, lte, sql, sum, type SQL } from "drizzle-orm";
 import { found } from "@shared/errors";
 import { paidMinutes, workedMinutes } from "@shared/rules/hours";
 import { totalHours } from "@shared/rules/totals";
@@ -17,10 +17,10 @@ import {
   payrollLines,
   payrollRuns,
   timeEntries,
+  unpaidEntries,
   users,
 } from "../../db/schema";
 import type { Office } from "../callers";
-import { submittedTo } from "./hours";
 
 const toRun = ({ id, through, createdAt, report }: typeof payrollRuns.$inferSelect): PayrollRun => ({
   id,
@@ -31,6 +31,20 @@ const toRun = ({ id, through, createdAt, report }: typeof payrollRuns.$inferSele
 
 export const isUnpaid = sql`${timeEntries.status} = 'approved' and ${timeEntries.reviewedAt} is not null
   and not exists (select from ${payrollLines} paid where paid.entry_id = ${timeEntries.id})`;
+
+const dueIn = (
+  table: typeof timeEntries | typeof unpaidEntries,
+  db: Database,
+  office: Office,
+  through: string,
+) =>
+  and(
+    inArray(
+      table.companyId,
+      db.select({ id: companies.id }).from(companies).where(eq(companies.agencyId, office.agencyId)),
+    ),
+    lte(table.workDate, through),
+  );
 
 async function stillPending(db: Database, due: SQL | undefined) {
   const pending = only(
@@ -44,21 +58,25 @@ async function stillPending(db: Database, due: SQL | undefined) {
 
 /** Takes the entries, and gives one row for each worker in the run. */
 function takeEntries(tx: Database, runId: string, due: SQL | undefined) {
+  const waiting = tx
+    .$with("waiting", {})
+    .as(sql`delete from ${unpaidEntries} where ${due} returning entry_id`);
   const taken = tx.$with("taken", { id: timeEntries.id }).as(sql`
     select ${timeEntries.id}, ${timeEntries.hours}, ${timeEntries.workerId}, ${users.employeeNumber}, ${users.fullName},
       ${companies.name} as customer, ${orders.title},
       row_number() over (order by ${users.employeeNumber}, ${users.id}, ${timeEntries.workDate}, ${timeEntries.startTime}) as position
-    from ${timeEntries}
+    from waiting
+    join ${timeEntries} on ${timeEntries.id} = waiting.entry_id
     join ${users} on ${users.id} = ${timeEntries.workerId}
     join ${companies} on ${companies.id} = ${timeEntries.companyId}
     join ${assignments} on ${assignments.id} = ${timeEntries.assignmentId}
     join ${orders} on ${orders.id} = ${assignments.orderId}
-    where ${and(due, isUnpaid)}`);
+    where ${isUnpaid}`);
   const stored = tx.$with("stored", {}).as(sql`
     insert into ${payrollLines} (entry_id, run_id, position, employee_number, worker, customer, order_title)
     select id, ${runId}, position, employee_number, full_name, customer, title from taken`);
   return tx
-    .with(taken, stored)
+    .with(waiting, taken, stored)
     .select({
       id: sql<string>`worker_id`,
       fullName: sql<string>`full_name`,
@@ -75,12 +93,11 @@ export function runPayroll({ db }: Context, office: Office, through: string): Pr
   return db.transaction(async (tx) => {
     await takeTurn(tx, `payroll ${office.agencyId}`);
     const id = randomUUID();
-    const due = and(submittedTo(tx, office), lte(timeEntries.workDate, through));
-    const workers = await takeEntries(tx, id, due);
+    const workers = await takeEntries(tx, id, dueIn(unpaidEntries, tx, office, through));
     const report = {
       entries: workers.reduce((total, worker) => total + worker.entries, 0),
       hours: totalHours(workers),
-      stillPending: await stillPending(tx, due),
+      stillPending: await stillPending(tx, dueIn(timeEntries, tx, office, through)),
       withoutEmployeeNumber: workers
         .filter((worker) => !worker.hasNumber)
         .map((worker) => ({ id: worker.id, fullName: worker.fullName })),
