@@ -21,7 +21,9 @@ export type Review = ReturnType<typeof createReview>;
 /** By version, so that a choice never carries over to values that the customer has not seen. */
 export const versionOf = ({ id, updatedAt }: Seen) => `${id} ${updatedAt}`;
 
-const isOpen = (card: CardState | undefined) => card?.step !== "decided" && card?.step !== "overtaken";
+/** "Select all" must not approve what the customer has begun to reject. */
+const isSelectable = (card: CardState | undefined) =>
+  !card || (card.step === "putBack" && card.decision.status === "approved");
 
 type Standing = { status: string; reviewerName?: string | null };
 
@@ -62,7 +64,7 @@ export function createReview(
   function select(items: readonly Seen[], isSelected: boolean, before = state.getState().selected): void {
     const selected = new Set(before);
     for (const version of items.map(versionOf)) {
-      if (isSelected && isOpen(state.getState().cards.get(version))) selected.add(version);
+      if (isSelected && isSelectable(state.getState().cards.get(version))) selected.add(version);
       else selected.delete(version);
     }
     state.setState({ selected });
@@ -77,10 +79,10 @@ export function createReview(
 
   return {
     state,
-    /** Selects the items that can still be decided, or clears them if they all are. */
+    /** Selects those of the items that can be, or clears them if they all are. */
     toggle(items: readonly Seen[]): void {
       const { selected, cards } = state.getState();
-      const isLeftOut = (version: string) => isOpen(cards.get(version)) && !selected.has(version);
+      const isLeftOut = (version: string) => isSelectable(cards.get(version)) && !selected.has(version);
       select(items, items.map(versionOf).some(isLeftOut));
     },
     selectOnly: (items: readonly Seen[]) => select(items, true, new Set()),

@@ -20,6 +20,11 @@
         max-width: 560px;
         margin: auto;
       }
+      /* A covered screen keeps its layout. Without one its rows measure 0, and its list draws them all. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

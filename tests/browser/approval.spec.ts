@@ -10,8 +10,10 @@ import {
   confirm,
   field,
   fill,
+  goBack,
   holdCalls,
   openInbox,
+  openTab,
   ownHours,
   planShift,
   rejected,
@@ -41,6 +43,19 @@ test("300 unflagged entries are approved in 4 taps", async ({ page }) => {
   await confirm(page, "Approve");
   await expect(page.getByRole("status")).toContainText("300 approved");
   await expect(words(page, "Nothing to approve.")).toBeVisible();
+});
+
+test("a long inbox draws few rows, also behind another screen or tab", async ({ page }) => {
+  await submitDays(200);
+  await openInbox(page);
+  await expect(button(page, "Select all")).toBeEnabled();
+  await tap(page, "Decided");
+  await expect(words(page, "Nothing found.")).toBeVisible();
+  expect(await cards(page).count()).toBeLessThan(20);
+  await goBack(page);
+  await openTab(page, "Shifts");
+  await expect(words(page, "No shifts this week.")).toBeVisible();
+  expect(await cards(page).count()).toBeLessThan(20);
 });
 
 test("flagged entries are left for a look, with the plan and what changed", async ({ page }) => {
@@ -114,6 +129,15 @@ test("a rejection needs a reason, which outlasts being offline", async ({ page, 
   await expect(field(page, "Reason for rejecting")).toHaveValue("Went home at noon");
   await tap(page, "Reject");
   await expect.poll(ownHours).toMatchObject([{ rejectReason: "Went home at noon" }]);
+});
+
+test("selecting all leaves out an entry that is being rejected", async ({ page }) => {
+  await submitDays(2);
+  await openInbox(page);
+  await tap(cards(page).filter({ hasText: "Wed 1 Jan" }), "Reject");
+  for (const name of ["Select all", "Approve 1"]) await tap(page, name);
+  await confirm(page, "Approve");
+  await expect.poll(ownHours).toMatchObject([{ status: "pending" }, { status: "approved" }]);
 });
 
 test("a colleague who decided first is named, alone and in a bulk's count", async ({ page }) => {
