@@ -1,4 +1,8 @@
-import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+  type BottomTabNavigationProp,
+} from "@react-navigation/bottom-tabs";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -62,8 +66,13 @@ function useTabOptions() {
   });
 }
 
+/** A tap on the tab that is open goes back to this month or week. */
+const backToToday = ({ navigation }: { navigation: BottomTabNavigationProp<Tabs> }) => ({
+  tabPress: () => navigation.isFocused() && navigation.replaceParams(undefined),
+});
+
 const WorkerTabs = () => (
-  <Tab.Navigator screenOptions={useTabOptions()}>
+  <Tab.Navigator screenOptions={useTabOptions()} screenListeners={backToToday}>
     <Tab.Screen name="hours" component={HoursCalendar} />
     <Tab.Screen name="expenses" component={Expenses} />
     <Tab.Screen name="payslips" component={Payslips} />
@@ -81,7 +90,7 @@ function CustomerTabs() {
     tabBarAccessibilityLabel: t("tab.waiting", { name: t("tab.approvals"), count }),
   };
   return (
-    <Tab.Navigator screenOptions={useTabOptions()}>
+    <Tab.Navigator screenOptions={useTabOptions()} screenListeners={backToToday}>
       <Tab.Screen name="orders" component={Orders} />
       <Tab.Screen name="approvals" component={Approvals} options={count ? waiting : {}} />
       <Tab.Screen name="shifts" component={Shifts} />

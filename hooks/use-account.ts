@@ -2,7 +2,7 @@ import { useAction } from "./use-action";
 import { useWholeList } from "./use-list";
 import { useApi } from "./use-signed-in";
 
-export const DEVICES_KEY = ["devices"];
+const DEVICES_KEY = ["devices"];
 
 export const useDevices = () => useWholeList(DEVICES_KEY, useApi().listDevices);
 

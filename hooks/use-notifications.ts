@@ -12,7 +12,7 @@ const PREFS_KEY = ["notifications"];
 
 type Topic = "shiftReminders" | "approvalUpdates";
 
-export function usePrefs() {
+function usePrefs() {
   const api = useApi();
   // The token is left out, because the cache is not the keychain.
   const queryFn = async () => ({ ...(await api.notificationPrefs()), pushToken: null });

@@ -9,7 +9,7 @@ import { Failure, Notice } from "@/components/ui/notice";
 import { useAction } from "@/hooks/use-action";
 import { useOnline } from "@/hooks/use-online";
 import { signIn } from "@/lib/session/session";
-import type { SessionState } from "@/lib/session/session-state";
+import { enterPhase, type SessionState } from "@/lib/session/session-state";
 import { COMPANY_CODE, normalCompanyCode } from "@shared/rules/sign-in";
 
 type Props = { start: Extract<SessionState, { phase: "signedOut" }>; onBegin(): void };
@@ -48,7 +48,7 @@ export function SignIn({ start, onBegin }: Props) {
     if (isOnline && !action.isPending && !Object.values(errors).some(Boolean)) action.run(typed);
   }
 
-  const { notice } = start;
+  const { notice, lockedUser } = start;
   return (
     <EntryPage title={t("signIn.title")} lead={t("signIn.lead")}>
       {notice && !wasTried && (
@@ -80,6 +80,15 @@ export function SignIn({ start, onBegin }: Props) {
         <Failure error={action.error} onRetry={submit} />
         <Button label={t("signIn.title")} onPress={submit} disabled={!isOnline} busy={action.isPending} />
       </Card>
+      {/* The password needs a connection, and a wet finger must not shut anyone out. */}
+      {lockedUser && (
+        <Button
+          look="outline"
+          icon="unlock"
+          label={t("settings.biometrics")}
+          onPress={() => enterPhase({ phase: "locked", user: lockedUser })}
+        />
+      )}
       <View className="flex-row flex-wrap justify-between">
         <Button look="link" label={t("signIn.forgot")} onPress={() => setHelp("forgot")} />
         <Button look="link" label={t("signIn.noAccount")} onPress={() => setHelp("noAccount")} />

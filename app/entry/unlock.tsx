@@ -10,18 +10,18 @@ import type { Profile } from "@shared/schemas/auth";
 
 export function Unlock({ user }: { user: Profile }) {
   const { t } = useTranslation();
-  const { username } = user;
+  const fallback = { username: user.username, lockedUser: user };
   const { run, isPending, error } = useAction(async () => {
     const outcome = (await hasBiometrics()) ? await askBiometrics(t("unlock.title"), t("cancel")) : "failed";
     if (outcome === "passed") await resume(user);
-    if (outcome === "failed") await showSignIn({ username, notice: "biometrics_failed" });
+    if (outcome === "failed") await showSignIn({ ...fallback, notice: "biometrics_failed" });
   });
   useEffect(() => run(), [run]);
   return (
     <EntryPage title={t("unlock.title")} lead={t("unlock.lead")}>
       <Failure error={error} />
       <Button icon="unlock" label={t("unlock.title")} onPress={run} busy={isPending} />
-      <Button look="outline" label={t("unlock.password")} onPress={() => showSignIn({ username })} />
+      <Button look="outline" label={t("unlock.password")} onPress={() => showSignIn(fallback)} />
     </EntryPage>
   );
 }

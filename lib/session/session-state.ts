@@ -15,7 +15,14 @@ export type SignedIn = {
 
 export type SessionState =
   | { phase: "starting" }
-  | { phase: "signedOut"; companyCode: string; username?: string; notice?: SessionEnd | "biometrics_failed" }
+  | {
+      phase: "signedOut";
+      companyCode: string;
+      username?: string;
+      notice?: SessionEnd | "biometrics_failed";
+      /** Whose session is still stored, and can be unlocked after all. */
+      lockedUser?: Profile;
+    }
   | { phase: "awaitingCode"; method: "totp" | "sms"; api: Api; companyCode: string; username: string }
   | { phase: "locked"; user: Profile }
   | SignedIn;

@@ -168,7 +168,9 @@ test("rejected entries are a tap away in any month, with their real time and the
   await expect(shown(page.getByText(company.contact.fullName))).toBeVisible();
 });
 
-test("the overview reaches back past 12 months, and opens a month", async ({ page }) => {
+test("the overview reaches back past 12 months, opens a month, and the tab leads back to this one", async ({
+  page,
+}) => {
   const month = monthsAfter(monthOf(today), -20);
   await worker.submit(assignment, { workDate: `${month}-10` });
   await signIn(page, worker);
@@ -181,6 +183,8 @@ test("the overview reaches back past 12 months, and opens a month", async ({ pag
   }).toPass();
   await row.click();
   await expect(heading(page, month)).toBeVisible();
+  await openTab(page, "Hours");
+  await expect(heading(page, monthOf(today))).toBeVisible();
 });
 
 test("a month's drafts are submitted at once, each with its result", async ({ page }) => {

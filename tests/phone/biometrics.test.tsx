@@ -45,6 +45,18 @@ test.each(["authentication_failed", "not_enrolled"])(
   },
 );
 
+test("offline, a failed unlock can be tried again from the password form", async () => {
+  await turnOn();
+  setConnected(false);
+  phone.biometricError = "authentication_failed";
+  await launch();
+  await screen.findByText("You are offline");
+  phone.biometricError = undefined;
+  await tap("Unlock with face or fingerprint");
+  await screen.findByLabelText("Previous month");
+  expect(authenticateAsync).toHaveBeenCalledTimes(2);
+});
+
 test("a cancelled prompt leaves the app locked, with another try", async () => {
   await turnOn();
   phone.biometricError = "user_cancel";

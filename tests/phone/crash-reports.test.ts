@@ -1,6 +1,6 @@
 import { expect, jest, test } from "@jest/globals";
 import * as Sentry from "@sentry/react-native";
-import { startSentry } from "@/lib/device/sentry";
+import { captureCrash, startSentry } from "@/lib/device/sentry";
 
 // The library starts a timer of its own on import, which would outlive the test.
 jest.mock("@sentry/react-native", () => {
@@ -17,7 +17,7 @@ test("a crash event says where the code failed, and holds no name, token or URL 
   Sentry.addBreadcrumb({ category: "xhr", data: { url: "/api/hours?worker=Freja" } });
   const error = new TypeError("Freja Holm has no secret-token");
   error.stack = `${error}\n    at submitEntry (https://hours.example.test/index.bundle?worker=Freja:12:34)`;
-  Sentry.captureException(error);
+  captureCrash(error);
   await Sentry.flush();
 
   const [[, [[, event]]]] = sent;

@@ -55,3 +55,12 @@ test("a tap that starts the app opens its screen, once", async () => {
   await screen.findByText("Week 10");
   expect(phone.lastTap).toBeNull();
 });
+
+test("the month that a push opens has ISO weeks, so January 2027 begins in week 53", async () => {
+  act(() =>
+    phone.tapListeners.forEach((listener) => listener(tapOn({ screen: "hours", date: "2027-01-03" }))),
+  );
+  await screen.findByText("January 2027");
+  const weeks = screen.getAllByText(/^Week/).map((label) => label.props.children);
+  expect(weeks).toEqual(["Week 53", "Week 1", "Week 2", "Week 3", "Week 4"]);
+});
