@@ -1,6 +1,8 @@
+import { pipeline } from "node:stream/promises";
 import { MIMEType } from "node:util";
 import type { Request, Response } from "express";
-import { Refusal } from "@shared/errors";
+import { chunks } from "@shared/collections";
+import { isRefusal, Refusal } from "@shared/errors";
 import * as schemas from "@shared/schemas/office";
 import { asRefusal, errorBody } from "../../middleware/failures";
 import type { ImportJob } from "../../services/imports/job";
@@ -14,6 +16,15 @@ function charsetOf(request: Request): string | null {
   } catch {
     throw new Refusal("invalid_input", { message: "Content-Type: Must be text/csv" });
   }
+}
+
+/** A file can have hundreds of thousands of problems, too many to hold as one text. */
+function* inPieces(refusal: Refusal): Generator<string> {
+  const { rows = [], ...error } = errorBody(refusal).error;
+  yield `{"error":${JSON.stringify(error).slice(0, -1)},"rows":[`;
+  for (const [at, piece] of chunks(rows, 500).entries())
+    yield (at ? "," : "") + JSON.stringify(piece).slice(1, -1);
+  yield "]}}";
 }
 
 /** Answers with the result, or with lines of progress and then the result for a caller who asks for that. */
@@ -36,10 +47,13 @@ async function runImport<Result>(
       if (!request.socket.writable) throw new Refusal("unavailable");
     },
   };
-  if (!wantsLines) return run(job);
   try {
-    sendLine({ result: await run(job) });
+    const result = await run(job);
+    if (!wantsLines) return result;
+    sendLine({ result });
   } catch (error) {
+    if (!response.headersSent && isRefusal(error, "import_failed"))
+      return pipeline(inPieces(error), response.status(error.status).type("json"));
     if (!response.headersSent) throw error;
     sendLine(errorBody(asRefusal(error, "import")));
   }

@@ -1,4 +1,5 @@
 import { setImmediate } from "node:timers/promises";
+import { LRUCache } from "lru-cache";
 import { chunks } from "@shared/collections";
 import { Refusal, type RowProblem } from "@shared/errors";
 import type { ImportProgress } from "@shared/schemas/office";
@@ -22,6 +23,17 @@ export async function forEachInTurns<Item>(
     for (const item of batch) visit(item);
     await setImmediate();
   }
+}
+
+/** Remembers the latest results, so that text which a file repeats is worked out and held in memory once. */
+export function sharing(make: (text: string) => string): (text: string) => string {
+  const made = new LRUCache<string, string>({
+    max: 20_000,
+    maxSize: 1_000_000,
+    sizeCalculation: (_, text) => text.length + 1,
+    memoMethod: make,
+  });
+  return (text) => made.memo(text);
 }
 
 /** The message quotes the first problem, for callers that show nothing else. */

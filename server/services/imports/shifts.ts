@@ -1,5 +1,5 @@
 import { and, eq, isNotNull, sql } from "drizzle-orm";
-import { chunks, groupBy } from "@shared/collections";
+import { groupBy } from "@shared/collections";
 import { isRefusal, orRefusal, type RowProblem } from "@shared/errors";
 import { LIMITS } from "@shared/limits";
 import { covers } from "@shared/rules/assignments";
@@ -20,11 +20,12 @@ import {
   type PlanChanges,
   type ShiftRow,
 } from "../office/shift-plan";
+import { oneAtATime } from "../turns";
 import { zoneOf } from "../zones";
 import { readClockTime, readDate, settleDateOrder, whyNotDate } from "./dates";
 import { EMPLOYEE_NUMBER_COLUMN, employeeNumbersOf } from "./employee-numbers";
 import type { Columns } from "./header";
-import { forEachInTurns, importFailure, type ImportJob } from "./job";
+import { forEachInTurns, importFailure, sharing, type ImportJob } from "./job";
 import { readTable, type Row, type Table } from "./table";
 
 type Field = "employeeNumber" | "order" | "date" | "start" | "end" | "site";
@@ -53,10 +54,11 @@ async function shiftReader(tx: Database, office: Office, rows: Row<Field>[], dat
     .orderBy(assignments.endedOn);
   const placements = groupBy(inOrderOfEnding, ({ workerId, orderId }) => workerId + orderId);
   const zone = zoneOf(office.timeZone);
+  const shared = sharing((message) => message);
 
   return ({ line, cells }: Row<Field>, problems: RowProblem[]): ShiftRow | undefined => {
     const refuse = (field: Field, message: string) =>
-      void problems.push({ line, field, message: cells[field] ? message : "The cell is empty" });
+      void problems.push({ line, field, message: cells[field] ? shared(message) : "The cell is empty" });
     const timeIn = (field: Field) =>
       readClockTime(cells[field]) ?? refuse(field, `"${cells[field]}" is not a time such as 07:30`);
 
@@ -89,27 +91,40 @@ async function shiftReader(tx: Database, office: Office, rows: Row<Field>[], dat
 
 const dayOf = (shift: ShiftRow) => shift.workerId + shift.orderId + shift.workDate;
 
-/** The file's shifts, by worker, order and date. Refuses the file if any row has a problem. */
-async function readDays(
-  tx: Database,
-  office: Office,
-  { rows, problems }: Table<Field>,
-  dateOrder: DateOrder,
-) {
-  const read = await shiftReader(tx, office, rows, dateOrder);
-  const listed: ShiftRow[] = [];
-  const lineByStart = new Map<string, number>();
+type Reader = Awaited<ReturnType<typeof shiftReader>>;
+type Day = { row: Row<Field>; start: number }[];
+
+/**
+ * The file's rows, by worker, order and date. Refuses the file if any row has a problem. A shift takes
+ * many times the memory of its row, so none is kept, and each is read again when it is stored.
+ */
+async function checkedDays({ rows, problems }: Table<Field>, read: Reader): Promise<Iterable<Day>> {
+  const days = new Map<string, Day>();
   await forEachInTurns(rows, (row) => {
     const shift = read(row, problems);
     if (!shift) return;
-    const earlier = lineByStart.get(dayOf(shift) + shift.startsAt);
-    if (earlier)
-      return void problems.push({ line: row.line, field: "start", message: `Repeats line ${earlier}` });
-    lineByStart.set(dayOf(shift) + shift.startsAt, row.line);
-    listed.push(shift);
+    const [key, start] = [dayOf(shift), Date.parse(shift.startsAt)];
+    const day = days.get(key) ?? [];
+    const earlier = day.find((other) => other.start === start)?.row.line;
+    if (earlier) problems.push({ line: row.line, field: "start", message: `Repeats line ${earlier}` });
+    else days.set(key, day.concat({ row, start }));
   });
   if (problems.length) throw importFailure(problems);
-  return [...groupBy(listed, dayOf).values()];
+  return days.values();
+}
+
+const SHIFTS_PER_PIECE = 500;
+
+/** Whole days, since a day is replaced as one. */
+function* piecesOf(days: Iterable<Day>, read: Reader): Generator<ShiftRow[]> {
+  let piece: ShiftRow[] = [];
+  for (const day of days) {
+    piece.push(...day.flatMap(({ row }) => read(row, []) ?? []));
+    if (piece.length < SHIFTS_PER_PIECE) continue;
+    yield piece;
+    piece = [];
+  }
+  if (piece.length) yield piece;
 }
 
 async function storedOn(tx: Database, wanted: ShiftRow[]): Promise<Map<string, ShiftRow[]>> {
@@ -136,7 +151,7 @@ function replaceDay(stored: ShiftRow[], wanted: ShiftRow[], changes: Required<Pl
   changes.cancelled.push(...spare);
 }
 
-export async function importShifts(
+async function importAlone(
   ctx: Context,
   office: Office,
   job: ImportJob,
@@ -144,26 +159,34 @@ export async function importShifts(
 ): Promise<ShiftImport> {
   const table = await readTable(job, COLUMNS, LIMITS.importedShifts);
   const dateOrder = givenOrder ?? settleDateOrder(table.rows);
+  const total = table.rows.length;
 
   return changingPlan(ctx, office, async (tx) => {
-    const changes: Required<PlanChanges> = { created: [], changed: [], cancelled: [] };
-    for (const days of chunks(await readDays(tx, office, table, dateOrder), 1000)) {
-      const stored = await storedOn(tx, days.flat());
-      for (const wanted of days)
-        replaceDay((wanted[0] && stored.get(dayOf(wanted[0]))) ?? [], wanted, changes);
+    const read = await shiftReader(tx, office, table.rows, dateOrder);
+    const days = await checkedDays(table, read);
+    let [done, created, changed, removed] = [0, 0, 0, 0];
+
+    async function* replacements() {
+      for (const piece of piecesOf(days, read)) {
+        const stored = await storedOn(tx, piece);
+        const changes: Required<PlanChanges> = { created: [], changed: [], cancelled: [] };
+        for (const [day, wanted] of groupBy(piece, dayOf)) replaceDay(stored.get(day) ?? [], wanted, changes);
+        yield changes;
+        created += changes.created.length;
+        changed += changes.changed.length;
+        removed += changes.cancelled.length;
+        job.report({ done: (done += piece.length), total });
+        job.checkWanted();
+      }
     }
-    const [created, changed] = [changes.created.length, changes.changed.length];
-    let done = 0;
-    await storePlan(ctx, tx, changes, (count) =>
-      job.report({ done: (done += count), total: created + changed }),
-    );
+    await storePlan(ctx, tx, replacements());
     job.checkWanted();
-    return {
-      created,
-      changed,
-      removed: changes.cancelled.length,
-      unchanged: table.rows.length - created - changed,
-      ignoredColumns: table.ignoredColumns,
-    };
+    const { ignoredColumns } = table;
+    return { created, changed, removed, unchanged: total - created - changed, ignoredColumns };
   });
 }
+
+const inTurn = oneAtATime();
+
+/** One file at a time, since two of the largest would fill the memory. */
+export const importShifts: typeof importAlone = (...given) => inTurn(() => importAlone(...given));

@@ -3,7 +3,7 @@ import { setImmediate } from "node:timers/promises";
 import { CsvError, parse } from "csv-parse";
 import { Refusal, type RowProblem } from "@shared/errors";
 import { findHeader, type Columns } from "./header";
-import { importFailure, type ImportJob } from "./job";
+import { importFailure, sharing, type ImportJob } from "./job";
 import { textOf } from "./text";
 
 export type Row<Field extends string> = { line: number; cells: Record<Field, string> };
@@ -66,6 +66,7 @@ export async function readTable<Field extends string>(
     rows.push({ line, cells: cells as Record<Field, string> });
   }
 
+  const tidyOnce = sharing(tidy);
   let linesRead = 0;
   const nextLine = (): number => header.line + linesRead + parser.info.empty_lines;
   const parser = parse({
@@ -75,7 +76,7 @@ export async function readTable<Field extends string>(
     relax_column_count: true,
     skip_empty_lines: true,
     on_record(record: string[]) {
-      take(nextLine(), record.map(tidy));
+      take(nextLine(), record.map(tidyOnce));
       linesRead += 1 + lineBreaksIn(record);
       return null;
     },

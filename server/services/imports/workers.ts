@@ -11,6 +11,7 @@ import { signInNames, users } from "../../db/schema";
 import { issuePassword } from "../auth/passwords";
 import type { Office } from "../callers";
 import { namesOf } from "../office/users";
+import { oneAtATime } from "../turns";
 import { EMPLOYEE_NUMBER_COLUMN, employeeNumbersOf } from "./employee-numbers";
 import type { Columns } from "./header";
 import { forEachInTurns, importFailure, type ImportJob } from "./job";
@@ -78,16 +79,15 @@ async function newAmong<Worker extends Listed>(
 
 // Node has four threads for hashing. All imports together take two, so that sign-ins never wait.
 const HASHES_AT_ONCE = 2;
-let hashing: Promise<unknown> = Promise.resolve();
+const inTurn = oneAtATime();
 
 async function withPasswords(workers: Listed[], job: ImportJob) {
   const issued = [];
   for (const batch of chunks(workers, HASHES_AT_ONCE)) {
     job.checkWanted();
-    const turn = hashing.then(() =>
+    const turn = inTurn(() =>
       Promise.all(batch.map(async (worker) => ({ ...worker, ...(await issuePassword()), id: randomUUID() }))),
     );
-    hashing = turn.catch(() => undefined);
     issued.push(...(await turn));
     job.report({ done: issued.length, total: workers.length });
   }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { and, eq, gt, sql, type SQL } from "drizzle-orm";
-import { chunks, groupBy } from "@shared/collections";
+import { chunks } from "@shared/collections";
 import { found } from "@shared/errors";
 import { HOUR_MS, LIMITS } from "@shared/limits";
 import { covers } from "@shared/rules/assignments";
@@ -40,9 +40,18 @@ export function planShift(
 ): ShiftRow {
   const { companyId, orderId, workerId } = placement;
   const { startsAt, endsAt } = shift;
+  const { workDate, startTime, endTime } = placeShift(zoneOf(office.timeZone), placement, startsAt, endsAt);
   return {
-    ...{ id: randomUUID(), agencyId: office.agencyId, companyId, orderId, workerId, startsAt, endsAt },
-    ...placeShift(zoneOf(office.timeZone), placement, startsAt, endsAt),
+    id: randomUUID(),
+    agencyId: office.agencyId,
+    companyId,
+    orderId,
+    workerId,
+    startsAt,
+    endsAt,
+    workDate,
+    startTime,
+    endTime,
     assignmentId: placement.id,
     site: shift.site ?? placement.site,
   };
@@ -52,23 +61,19 @@ export const isSameShift = (a: ShiftRow, b: ShiftRow) =>
   a.startsAt === b.startsAt && a.endsAt === b.endsAt && a.site === b.site;
 
 /** One notice for each worker and company, however many of their shifts the change touches. */
-function noticesOf(changes: PlanChanges): Notice[] {
+function addNotices(notices: Map<string, Notice>, changes: PlanChanges): void {
   const now = new Date().toISOString();
-  const notices = (["created", "changed", "cancelled"] as const).flatMap((event) =>
-    (changes[event] ?? [])
-      .filter((shift) => shift.endsAt > now)
-      .flatMap(({ workerId, companyId, workDate, startTime }) =>
-        [workerId, companyId].map((to): Notice => ({
-          to,
-          kind: `shift_${event}`,
-          date: workDate,
-          time: startTime,
-        })),
-      ),
-  );
-  return [...groupBy(notices, (notice) => notice.to).values()].map((own) =>
-    own.reduce((a, b) => ({ ...(b.date < a.date ? b : a), kind: "shifts_changed" })),
-  );
+  for (const event of ["created", "changed", "cancelled"] as const) {
+    for (const { workerId, companyId, workDate: date, startTime: time, endsAt } of changes[event] ?? []) {
+      if (endsAt <= now) continue;
+      for (const to of [workerId, companyId]) {
+        const earlier = notices.get(to);
+        const first = earlier && earlier.date <= date ? earlier : { date, time };
+        const kind = earlier ? "shifts_changed" : (`shift_${event}` as const);
+        notices.set(to, { to, kind, date: first.date, time: first.time });
+      }
+    }
+  }
 }
 
 function reminderOf({ id: shiftId, startsAt }: ShiftRow): NewJob[] {
@@ -76,13 +81,7 @@ function reminderOf({ id: shiftId, startsAt }: ShiftRow): NewJob[] {
   return startAfter > new Date() ? [{ name: "reminder", data: { shiftId, startsAt }, startAfter }] : [];
 }
 
-/** The one place that writes shifts, so that every change brings its pushes. */
-export async function storePlan(
-  ctx: Context,
-  tx: Database,
-  changes: PlanChanges,
-  onStored?: (count: number) => void,
-) {
+async function writeShifts(ctx: Context, tx: Database, changes: PlanChanges): Promise<void> {
   const { created = [], changed = [], cancelled = [] } = changes;
   if (cancelled.length)
     await tx.delete(shifts).where(
@@ -101,9 +100,21 @@ export async function storePlan(
       on conflict (id) do update set starts_at = excluded.starts_at, ends_at = excluded.ends_at, site = excluded.site,
         work_date = excluded.work_date, start_time = excluded.start_time, end_time = excluded.end_time`);
     await ctx.queue.add(batch.flatMap(reminderOf), tx);
-    onStored?.(batch.length);
   }
-  await ctx.queue.add(noticeJobs(noticesOf(changes)), tx);
+}
+
+/** The one way to write shifts, so that every change brings its pushes. A large one comes in pieces. */
+export async function storePlan(
+  ctx: Context,
+  tx: Database,
+  changes: PlanChanges | AsyncIterable<PlanChanges>,
+) {
+  const notices = new Map<string, Notice>();
+  for await (const piece of Symbol.asyncIterator in changes ? changes : [changes]) {
+    await writeShifts(ctx, tx, piece);
+    addNotices(notices, piece);
+  }
+  await ctx.queue.add(noticeJobs([...notices.values()]), tx);
 }
 
 /** An agency's plan is changed by one request at a time, so that an import and an edit cannot cross. */

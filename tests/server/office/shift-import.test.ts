@@ -169,6 +169,25 @@ test("a long plan is stored whole, and two imports of it at once double nothing"
   ]);
 });
 
+test("a day whose rows lie far apart in a long file is replaced as one", async () => {
+  const { send } = await planning();
+  const days = (times) =>
+    Array.from({ length: 600 }, (_, day) => `0071,KØL-3,${daysAfter("2021-01-01", day)},${times},`);
+  const counts = async (lines) => {
+    const { created, changed, removed, unchanged } = (await send(lines)).body;
+    return [created, changed, removed, unchanged];
+  };
+  expect(await counts([...days("6,8"), ...days("10,12"), ...days("14,16")])).toEqual([1800, 0, 0, 0]);
+  expect(await counts([...days("11,12"), ...days("6,8")])).toEqual([0, 600, 600, 600]);
+});
+
+test("a refusal of a long file names every row", async () => {
+  const { send } = await planning();
+  const reply = await send(Array(1001).fill("0071,KØL-9,2026-01-05,7,15,"));
+  expect(reply).toMatchObject({ status: 422, code: "import_failed" });
+  expect(problemsOf(reply)).toEqual(Array.from({ length: 1001 }, (_, at) => [at + 2, "order"]));
+});
+
 test("a file with more rows than the limit is refused", async () => {
   const { office } = await planning();
   const content = csvOf([HEADER.split(",")]) + "1,,,,,\n".repeat(LIMITS.importedShifts + 1);
