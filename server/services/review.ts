@@ -35,8 +35,11 @@ function lockRecords(
   ids: string[],
 ) {
   const { id, workerId, status, reviewedBy, actedOn, updatedAt } = table;
+  const date = news?.date ?? sql<string>`''`;
+  // A locked row stays in its place, so the update needs no second search of the index.
+  const place = sql<string>`ctid::text`;
   return tx
-    .select({ id, workerId, status, reviewedBy, actedOn, updatedAt, date: news?.date ?? sql<string>`''` })
+    .select({ id, workerId, status, reviewedBy, actedOn, updatedAt, date, place })
     .from(table)
     .where(and(amongIds(id, ids), sql`${table.companyId} = ${customer.companyId}`, isUnerased(workerId)))
     .orderBy(id)
@@ -70,7 +73,7 @@ export function decideMany(
     if (!due.size) return outcomes;
 
     const versions = [...due].map((record) => ({
-      id: record.id,
+      place: record.place,
       at: decidedFields(record, decision, customer.id, now).updatedAt,
     }));
     await tx.execute(sql`
@@ -78,8 +81,8 @@ export function decideMany(
         update ${subject.table} record
         set status = ${decision.status}, reject_reason = ${decision.reason}, reviewed_by = ${customer.id},
           reviewed_at = version.at, acted_on = record.updated_at, updated_at = version.at
-        from json_to_recordset(${jsonParameter(JSON.stringify(versions))}) version(id uuid, at timestamptz)
-        where record.id = version.id
+        from json_to_recordset(${jsonParameter(JSON.stringify(versions))}) version(place tid, at timestamptz)
+        where record.ctid = version.place
         returning record.id, status, reject_reason, reviewed_by, reviewed_at, company_id
       ) ${subject.history ?? sql`select`}`);
 
