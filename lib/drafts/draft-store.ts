@@ -5,7 +5,7 @@ import { sameValues } from "@shared/rules/hours";
 import { parsed } from "@shared/schemas/fields";
 import { entryValues, type EntryValues, type TimeEntry } from "@shared/schemas/hours";
 import type { Api } from "../api/api";
-import { oneAtATime } from "../turns";
+import { oneAtATime } from "@shared/turns";
 import { draftStorage, type KeyValueStorage, type LocalDraft, type Loss } from "./draft-storage";
 import { saveSwapped } from "./swaps";
 import { entryInTheWay, orVerdict, ownLateSave, serverWon } from "./verdicts";

@@ -8,7 +8,7 @@ import { wipeFiles } from "../device/files";
 import { watchNetwork } from "../device/network";
 import { sessionData } from "../device/session-data";
 import { speak } from "../i18n";
-import { oneAtATime } from "../turns";
+import { oneAtATime } from "@shared/turns";
 import { amendSession, enterPhase, useSession, type SessionState } from "./session-state";
 import { queueSignOut, sendSignOuts } from "./sign-outs";
 import { cacheKeyFor, stored, type Choices } from "./stored-session";

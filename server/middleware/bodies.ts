@@ -1,7 +1,7 @@
 import { promisify } from "node:util";
 import express, { type Request, type Response } from "express";
 import multer from "multer";
-import { Refusal } from "@shared/errors";
+import { isRefusal, Refusal } from "@shared/errors";
 import { LIMITS } from "@shared/limits";
 import { fileTooLarge } from "@shared/rules/documents";
 
@@ -9,25 +9,26 @@ const tooLarge = (bytes: number) => () =>
   new Refusal("too_large", { message: `The body is at most ${bytes} bytes` });
 
 // One byte over the limit gets through to the shared rule, which draws the exact line.
-const upload = multer({
-  defParamCharset: "utf8",
-  limits: { fileSize: LIMITS.fileBytes + 1, files: 1, fields: 20, fieldSize: 1024 },
-});
+const limits = { fileSize: LIMITS.fileBytes + 1, files: 1, fields: 20, fieldSize: 1024 };
+
+const jsonBody = promisify(express.json({ limit: LIMITS.jsonBytes }));
+const rawBody = promisify(express.raw({ type: () => true, limit: LIMITS.importBytes }));
 
 const READERS = {
   json: {
     name: "valid JSON",
-    read: promisify(express.json({ limit: LIMITS.jsonBytes })),
+    reader: () => jsonBody,
     tooLarge: tooLarge(LIMITS.jsonBytes),
   },
   csv: {
     name: "a CSV file",
-    read: promisify(express.raw({ type: () => true, limit: LIMITS.importBytes })),
+    reader: () => rawBody,
     tooLarge: tooLarge(LIMITS.importBytes),
   },
   file: {
     name: 'a multipart form with one field "file"',
-    read: promisify(upload.single("file")),
+    reader: (storage?: multer.StorageEngine) =>
+      promisify(multer({ defParamCharset: "utf8", limits, storage }).single("file")),
     tooLarge: fileTooLarge,
   },
 };
@@ -42,14 +43,17 @@ export async function readBody(
   kind: keyof typeof READERS,
   request: Request,
   response: Response,
+  storage?: multer.StorageEngine,
 ): Promise<void> {
-  const reader = READERS[kind];
+  const body = READERS[kind];
   try {
-    await reader.read(request, response);
+    await body.reader(storage)(request, response);
   } catch (error) {
+    // A failure of the disk is not the sender's.
+    if (isRefusal(error) || (error instanceof Error && "path" in error)) throw error;
     throw isOverLimit(error)
-      ? reader.tooLarge()
-      : new Refusal("invalid_input", { message: `The body must be ${reader.name}` });
+      ? body.tooLarge()
+      : new Refusal("invalid_input", { message: `The body must be ${body.name}` });
   }
 }
 

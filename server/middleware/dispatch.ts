@@ -1,10 +1,12 @@
 import { gzipSync } from "node:zlib";
 import type { Request, RequestHandler, Response } from "express";
+import type { StorageEngine } from "multer";
 import { parsed } from "@shared/schemas/fields";
 import type { Context } from "../context";
 import type { Route } from "../routes/route";
 import { guardFor } from "./access";
 import { readBody } from "./bodies";
+import { withUpload } from "./uploads";
 
 const GZIP_FROM_BYTES = 4096;
 
@@ -24,10 +26,17 @@ export function dispatch(ctx: Context, route: Route): RequestHandler {
     const caller = await guard(ctx, request);
     const params = route.params && parsed(route.params, request.params);
     const query = route.query && parsed(route.query, request.query);
-    if (route.body || route.takes) await readBody(route.takes ?? "json", request, response);
-    const body = route.body && parsed(route.body, request.body);
+    const receive = (storage?: StorageEngine) => readBody(route.takes ?? "json", request, response, storage);
+    function handle() {
+      const body = route.body && parsed(route.body, request.body);
+      return route.handle({ ctx, caller, params, query, body, request, response });
+    }
 
-    const result = await route.handle({ ctx, caller, params, query, body, request, response });
+    const isUpload = route.takes === "file" && caller;
+    if (!isUpload && (route.body || route.takes)) await receive();
+    const result = await (isUpload
+      ? withUpload(ctx.files, { request, agencyId: caller.agencyId, receive, handle })
+      : handle());
     if (response.headersSent) return;
     if (route.reply) sendJson(request, response.status(route.creates ? 201 : 200), result);
     else response.status(204).end();

@@ -4,7 +4,7 @@ import type { Request } from "express";
 import type { StorageEngine } from "multer";
 import { Refusal } from "@shared/errors";
 import type { FileStore } from "../gateways/file-store";
-import { oneAtATime } from "../services/turns";
+import { oneAtATime } from "@shared/turns";
 
 type Upload<Result> = {
   request: Request;

@@ -4,7 +4,7 @@ import { createRequire } from "node:module";
 import { buffer } from "node:stream/consumers";
 import type Sharp from "sharp";
 import { Refusal } from "@shared/errors";
-import { oneAtATime } from "./turns";
+import { oneAtATime } from "@shared/turns";
 
 const MOST_PIXELS = 52_000_000;
 /** More than an A4 page at 300 dots an inch. */

@@ -20,7 +20,7 @@ import {
   type PlanChanges,
   type ShiftRow,
 } from "../office/shift-plan";
-import { oneAtATime } from "../turns";
+import { oneAtATime } from "@shared/turns";
 import { zoneOf } from "../zones";
 import { readClockTime, readDate, settleDateOrder, whyNotDate } from "./dates";
 import { EMPLOYEE_NUMBER_COLUMN, employeeNumbersOf } from "./employee-numbers";

@@ -11,7 +11,7 @@ import { signInNames, users } from "../../db/schema";
 import { issuePassword } from "../auth/passwords";
 import type { Office } from "../callers";
 import { namesOf } from "../office/users";
-import { oneAtATime } from "../turns";
+import { oneAtATime } from "@shared/turns";
 import { EMPLOYEE_NUMBER_COLUMN, employeeNumbersOf } from "./employee-numbers";
 import type { Columns } from "./header";
 import { forEachInTurns, importFailure, type ImportJob } from "./job";

@@ -85,14 +85,13 @@ async function withdrawExports(tx: Database, userId: string): Promise<void> {
 
 function isNamedInRecords(userId: string) {
   const { payslips } = tables;
-  const naming = [
-    timeEntries.workerId,
-    expenses.workerId,
-    payslips.workerId,
-    expenses.reviewedBy,
-    entryEvents.actorId,
-  ];
-  return or(...naming.map((column) => sql`exists (select from ${column.table} where ${column} = ${userId})`));
+  const naming = [timeEntries.workerId, expenses.workerId, payslips.workerId, expenses.reviewedBy];
+  return or(
+    ...naming.map((column) => sql`exists (select from ${column.table} where ${column} = ${userId})`),
+    // Only decisions are indexed by who made them. A worker's own events go with their entries.
+    sql`exists (select from ${entryEvents}
+      where ${entryEvents.actorId} = ${userId} and ${tables.isDecision(entryEvents.action)})`,
+  );
 }
 
 const WITHOUT_DETAILS = {
