@@ -8,7 +8,7 @@ import {
   randomInt,
   timingSafeEqual,
 } from "node:crypto";
-import { jwtVerify } from "jose";
+import { jwtVerify, SignJWT } from "jose";
 import { LRUCache } from "lru-cache";
 import { SECOND_MS, SIGN_IN_LIMITS } from "@shared/limits";
 
@@ -29,16 +29,17 @@ export function readableCode(groups: number): string {
   return Array.from({ length: groups }, group).join("-");
 }
 
-const jwtPart = (value: object) => Buffer.from(JSON.stringify(value)).toString("base64url");
-const JWT_HEADER = jwtPart({ alg: "HS256" });
-
 /** Everything that depends on SECRET_KEY, with a derived key for each use. */
 export async function openKeyring(secretKey: string, operatorKey: string) {
   const derive = (use: string) => Buffer.from(hkdfSync("sha256", secretKey, "", use, 32));
-  const [sealKey, macKey, signingKey] = [derive("seal"), derive("mac"), derive("jwt")];
-  const jwtKey = await crypto.subtle.importKey("raw", signingKey, { name: "HMAC", hash: "SHA-256" }, false, [
-    "verify",
-  ]);
+  const [sealKey, macKey] = [derive("seal"), derive("mac")];
+  const jwtKey = await crypto.subtle.importKey(
+    "raw",
+    derive("jwt"),
+    { name: "HMAC", hash: "SHA-256" },
+    false,
+    ["sign", "verify"],
+  );
   // Only the signature check is remembered. The session itself is looked up on every call.
   const verified = new LRUCache<string, { sub: string; exp: number }>({ max: 10_000 });
 
@@ -59,12 +60,12 @@ export async function openKeyring(secretKey: string, operatorKey: string) {
     mac: (...parts: string[]) =>
       createHmac("sha256", macKey).update(JSON.stringify(parts)).digest("base64url"),
 
-    /** Not with jose, which signs on Node's threads, and so behind every password that waits for one. */
-    accessToken(sessionId: string): string {
-      const exp = Math.floor((Date.now() + SIGN_IN_LIMITS.accessTokenMs) / SECOND_MS);
-      const content = `${JWT_HEADER}.${jwtPart({ sub: sessionId, exp })}`;
-      return `${content}.${createHmac("sha256", signingKey).update(content).digest("base64url")}`;
-    },
+    accessToken: (sessionId: string) =>
+      new SignJWT()
+        .setProtectedHeader({ alg: "HS256" })
+        .setSubject(sessionId)
+        .setExpirationTime(new Date(Date.now() + SIGN_IN_LIMITS.accessTokenMs))
+        .sign(jwtKey),
 
     async sessionIdIn(accessToken: string): Promise<string | undefined> {
       const claims = verified.get(accessToken) ?? (await verify(accessToken));

@@ -73,7 +73,7 @@ export async function openSession(
   );
   if (waitMs) throw tooManyAttempts(waitMs);
   if (!isOpen) throw new Refusal("wrong_credentials");
-  return { accessToken: ctx.keyring.accessToken(id), refreshToken };
+  return { accessToken: await ctx.keyring.accessToken(id), refreshToken };
 }
 
 /**
@@ -155,7 +155,7 @@ export async function refreshSession(ctx: Context, presented: string): Promise<T
     return Boolean(session);
   });
   if (!isRotated) throw new Refusal("session_expired");
-  return { accessToken: ctx.keyring.accessToken(sessionId), refreshToken };
+  return { accessToken: await ctx.keyring.accessToken(sessionId), refreshToken };
 }
 
 const newestFirst = keyset({ createdAt: sessions.createdAt, id: sessions.id }, "desc");
