@@ -44,6 +44,8 @@ function useTabOptions() {
     title: t(`tab.${route.name}`),
     sceneStyle: { paddingTop: top },
     tabBarStyle: { height: 62 + bottom },
+    // On web, a long label in a wide font takes room from the others.
+    tabBarItemStyle: { minWidth: "auto" },
     tabBarLabelPosition: "below-icon",
     tabBarAccessibilityLabel: t(`tab.${route.name}`),
     tabBarBadgeStyle: { fontFamily: "System", fontSize: 12, fontWeight: "700", top: -4, end: -12 },

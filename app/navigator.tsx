@@ -92,7 +92,7 @@ export function Navigator() {
           {() => <Settings />}
         </Stack.Screen>
         <Stack.Screen name="Password" component={Password} options={{ title: t("password.title") }} />
-        <Stack.Screen name="TwoFactor" component={TwoFactor} options={{ title: t("twoFactor.title") }} />
+        <Stack.Screen name="TwoFactor" component={TwoFactor} options={{ title: t("twoFactor.heading") }} />
         <Stack.Screen name="Devices" component={Devices} options={{ title: t("devices.title") }} />
         <Stack.Screen name="Privacy" component={Privacy} options={{ title: t("privacy.title") }} />
       </Stack.Navigator>

@@ -1,10 +1,20 @@
 import { expect, test } from "vitest";
+import STORED_0_2_0 from "../fixtures/drafts-0.2.0.json";
 import STORED_V1 from "../fixtures/drafts-v1.json";
 import { draftPhone } from "../support/draft-phone";
 
 const failing = (wanted) => (operation) => {
   if (operation === wanted) throw new Error("The disk failed");
 };
+
+test("a draft stored by release 0.2.0 opens with what was refused", async () => {
+  const { disk, restart } = await draftPhone();
+  for (const [key, record] of Object.entries(STORED_0_2_0)) disk.set(key, JSON.stringify(record));
+  const { drafts } = (
+    await restart("https://hours.example.test 7d1c0a52-3f6e-4b89-a0d4-5e2f9c8b1a37")
+  ).held();
+  expect(drafts).toMatchObject([{ problem: "overlap", refused: [{ startTime: "22:00", breakMinutes: 30 }] }]);
+});
 
 test("drafts stored in the first format open", async () => {
   const { disk, restart } = await draftPhone();
