@@ -114,7 +114,7 @@ test("a large import shows progress apart from its result, and a list has every 
   );
   const commands = backOffice({ OFFICE_KEY: office.token });
   const { stdout, stderr } = await commands.office("import shifts long.csv");
-  expect(stderr).toBe("1000 of 1200 rows\n1200 of 1200 rows\n");
+  expect(stderr).toBe("500 of 1200 rows\n1000 of 1200 rows\n1200 of 1200 rows\n");
   expect(stdout).toMatch(/^created +1200$/m);
   expect((await commands.json("shifts list")).map((shift) => shift.workDate)).toEqual(days);
 });

@@ -6,6 +6,7 @@ import { covers } from "@shared/rules/assignments";
 import { wallSpan } from "@shared/rules/wall-clock";
 import { instantAt } from "@shared/rules/zone";
 import type { DateOrder, ShiftImport } from "@shared/schemas/office";
+import { oneAtATime } from "@shared/turns";
 import type { Context } from "../../context";
 import { amongIds, jsonParameter } from "../../db/conditions";
 import type { Database } from "../../db/connection";
@@ -20,7 +21,6 @@ import {
   type PlanChanges,
   type ShiftRow,
 } from "../office/shift-plan";
-import { oneAtATime } from "@shared/turns";
 import { zoneOf } from "../zones";
 import { readClockTime, readDate, settleDateOrder, whyNotDate } from "./dates";
 import { EMPLOYEE_NUMBER_COLUMN, employeeNumbersOf } from "./employee-numbers";
