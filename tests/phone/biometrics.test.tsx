@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from "@jest/globals";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { authenticateAsync } from "expo-local-authentication";
 import { getItemAsync } from "expo-secure-store";
 import { placeWorker } from "./support/agency";
@@ -24,7 +24,7 @@ async function turnOn() {
 
 test("biometrics unlock the app offline, with the passcode and weak sensors turned off", async () => {
   await turnOn();
-  setConnected(false);
+  act(() => setConnected(false));
   await launch();
   await screen.findByLabelText("Previous month");
   expect(authenticateAsync.mock.calls).toMatchObject([
@@ -47,7 +47,7 @@ test.each(["authentication_failed", "not_enrolled"])(
 
 test("offline, a failed unlock can be tried again from the password form", async () => {
   await turnOn();
-  setConnected(false);
+  act(() => setConnected(false));
   phone.biometricError = "authentication_failed";
   await launch();
   await screen.findByText("You are offline");

@@ -1,5 +1,6 @@
 import { beforeEach, jest } from "@jest/globals";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import { resetPhone } from "./phone";
 
@@ -51,7 +52,20 @@ jest.mock("react-native-worklets", () => jest.requireActual("react-native-workle
 // With a cold cache, React Native is compiled while a test waits for it.
 configure({ asyncUtilTimeout: 60_000 });
 
+// The cache is written up to a second late, which would put one test's lists on the next one's phone.
+const timers = [];
+timeoutManager.setTimeoutProvider({
+  setTimeout(work, delay) {
+    timers.push(setTimeout(work, delay));
+    return timers.at(-1);
+  },
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (work, delay) => setInterval(work, delay),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
 beforeEach(async () => {
+  for (const timer of timers.splice(0)) clearTimeout(timer);
   jest.clearAllMocks();
   resetPhone();
   await AsyncStorage.clear();
