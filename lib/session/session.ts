@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import type { Profile, SignInReply, Tokens } from "@shared/schemas/auth";
+import { oneAtATime } from "@shared/turns";
 import type { Api, SessionEnd } from "../api/api";
 import { connect } from "../api/backend";
 import { hasBiometrics } from "../device/biometrics";
@@ -8,7 +9,6 @@ import { wipeFiles } from "../device/files";
 import { watchNetwork } from "../device/network";
 import { sessionData } from "../device/session-data";
 import { speak } from "../i18n";
-import { oneAtATime } from "@shared/turns";
 import { amendSession, enterPhase, useSession, type SessionState } from "./session-state";
 import { queueSignOut, sendSignOuts } from "./sign-outs";
 import { cacheKeyFor, stored, type Choices } from "./stored-session";

@@ -1,6 +1,6 @@
 import { isRefusal } from "@shared/errors";
-import { connect } from "../api/backend";
 import { oneAtATime } from "@shared/turns";
+import { connect } from "../api/backend";
 import { stored } from "./stored-session";
 
 // The keychain takes about 2 kB a value.

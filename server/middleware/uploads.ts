@@ -3,8 +3,8 @@ import { readFile } from "node:fs/promises";
 import type { Request } from "express";
 import type { StorageEngine } from "multer";
 import { Refusal } from "@shared/errors";
-import type { FileStore } from "../gateways/file-store";
 import { oneAtATime } from "@shared/turns";
+import type { FileStore } from "../gateways/file-store";
 
 type Upload<Result> = {
   request: Request;
